@@ -23,7 +23,12 @@ export const EXERCISE_PRIORITIES = ['staple', 'common', 'niche'] as const;
  * - `assisted-reps`: assistance, so less is harder.
  * - `duration`: optional load during a timed set.
  */
-export const MEASUREMENTS = ['weight-reps', 'bodyweight-reps', 'assisted-reps', 'duration'] as const;
+export const MEASUREMENTS = [
+  'weight-reps',
+  'bodyweight-reps',
+  'assisted-reps',
+  'duration',
+] as const;
 
 export const MOVEMENT_PATTERNS = [
   'horizontal-push',
