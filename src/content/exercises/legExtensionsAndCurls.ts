@@ -1,0 +1,58 @@
+import type { ExerciseDefinition } from '@/domain/exercise';
+
+export const LEG_EXTENSIONS_AND_CURLS: ExerciseDefinition[] = [
+  {
+    id: 'machine-leg-extension',
+    name: 'Leg extension',
+    aliases: [
+      'Leg Extension (Machine)',
+      'Seated Leg Extension',
+      'Single Leg Extensions',
+      'Single Leg Extension (Machine)',
+      'Quad Extension',
+      'Knee Extension',
+    ],
+    type: 'isolation',
+    equipment: ['machine'],
+    movementPattern: 'knee-extension',
+    priority: 'staple',
+    measurement: 'weight-reps',
+    muscleScores: { quads: 90 },
+    injuryTags: ['knee'],
+    steps: [
+      "Line your knees up with the machine's pivot and set the pad just above your ankles.",
+      'Hold the handles and straighten your legs.',
+      'Pause at the top.',
+      'Lower to a full bend.',
+    ],
+    cues: ['Keep your hips down in the seat', 'Kneecaps point straight up'],
+    mistakes: ['Kicking the pad up', 'Letting the stack crash between reps'],
+  },
+  {
+    id: 'machine-lying-leg-curl',
+    name: 'Lying leg curl',
+    aliases: [
+      'Lying Leg Curl (Machine)',
+      'Leg Curl',
+      'Leg Curl (Machine)',
+      'Hamstring Curl',
+      'Hamstring Curl (Machine)',
+      'Prone Leg Curl',
+      'Lying Hamstring Curl',
+    ],
+    type: 'isolation',
+    equipment: ['machine'],
+    movementPattern: 'knee-flexion',
+    priority: 'staple',
+    measurement: 'weight-reps',
+    muscleScores: { hamstrings: 95, calves: 25 },
+    injuryTags: ['knee'],
+    steps: [
+      'Lie face down with your knees just off the bench and the pad above your heels.',
+      'Curl your heels toward your glutes.',
+      'Lower until your legs are nearly straight.',
+    ],
+    cues: ['Press your hips into the bench', 'Pull your toes toward your shins'],
+    mistakes: ['Lifting the hips to finish', 'Dropping the weight into straight knees'],
+  },
+];

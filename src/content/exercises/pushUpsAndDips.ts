@@ -1,0 +1,56 @@
+import type { ExerciseDefinition } from '@/domain/exercise';
+
+export const PUSH_UPS_AND_DIPS: ExerciseDefinition[] = [
+  {
+    id: 'push-up',
+    name: 'Push-up',
+    aliases: [
+      'Push Up (Weighted)',
+      'Press Up',
+      'Push Up (Bodyweight)',
+      'Wide Push Up',
+      'Deficit Push Ups',
+    ],
+    type: 'compound',
+    equipment: ['bodyweight'],
+    movementPattern: 'horizontal-push',
+    priority: 'staple',
+    measurement: 'bodyweight-reps',
+    muscleScores: { chest: 85, triceps: 50, shoulders: 45, abs: 25 },
+    injuryTags: ['shoulder', 'elbow', 'wrist'],
+    steps: [
+      'Put your hands on the floor a little wider than your shoulders and step your feet back.',
+      'Squeeze your glutes to make a straight line from head to heels.',
+      'Lower until your chest is just off the floor.',
+      'Push back up to straight arms.',
+    ],
+    cues: ['Move as one piece', 'Elbows point back like an arrow'],
+    mistakes: ['Letting the hips sag', 'Reaching for the floor with the chin'],
+  },
+  {
+    id: 'chest-dip',
+    name: 'Chest dip',
+    aliases: [
+      'Dip',
+      'Chest Dip (Weighted)',
+      'Weighted Dip',
+      'Parallel Bar Dip',
+      'Dips (Bodyweight)',
+    ],
+    type: 'compound',
+    equipment: ['bodyweight'],
+    movementPattern: 'dip',
+    priority: 'staple',
+    measurement: 'bodyweight-reps',
+    muscleScores: { chest: 90, triceps: 65, shoulders: 45 },
+    injuryTags: ['shoulder', 'elbow', 'wrist'],
+    steps: [
+      'Support yourself on parallel bars with straight arms.',
+      'Lean your torso forward and bend your knees.',
+      'Lower until your upper arms are parallel to the floor.',
+      'Press back up, keeping the lean.',
+    ],
+    cues: ['Shoulders away from your ears', 'Look at the floor ahead of you'],
+    mistakes: ['Sinking deeper than the shoulders can control', 'Kicking the legs to get up'],
+  },
+];
