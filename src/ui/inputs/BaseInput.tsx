@@ -1,0 +1,39 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { MAX_FONT_SCALE, typography, type TextVariant } from '@/ui/theme/tokens';
+import { useTheme } from '@/ui/theme/useTheme';
+
+export type BaseInputProps = TextInputProps & {
+  ref?: Ref<TextInput>;
+  /** The name that a screen reader announces. */
+  label: string;
+  textVariant?: TextVariant;
+};
+
+/** A TextInput with the theme's font and colours, and no box. */
+export function BaseInput({
+  label,
+  textVariant = 'body',
+  style,
+  ...props
+}: BaseInputProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  // lineHeight is left out because it shifts single-line input text off centre on iOS.
+  const { lineHeight, ...font } = typography[textVariant];
+  return (
+    <TextInput
+      aria-label={label}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.accent}
+      selectionColor={colors.accentMuted}
+      keyboardAppearance={scheme}
+      style={[font, styles.input, { color: colors.textPrimary }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
+});

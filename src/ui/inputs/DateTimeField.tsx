@@ -1,0 +1,101 @@
+import { DateTimePicker } from '@expo/ui/community/datetime-picker';
+import type { LucideIcon } from 'lucide-react-native';
+import { useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { ListRow } from '@/ui/ListRow';
+import { Dialog } from '@/ui/overlays/Dialog';
+import { useTheme } from '@/ui/theme/useTheme';
+
+type DateTimeFieldProps = {
+  label: string;
+  icon?: LucideIcon;
+  mode: 'date' | 'time';
+  value: Date;
+  /** `value` as the row shows it. */
+  formattedValue: string;
+  maximumDate?: Date;
+  /** Called on confirmation, with a date that is no later than `maximumDate`. */
+  onChange: (value: Date) => void;
+  confirmLabel: string;
+  cancelLabel: string;
+};
+
+/** A ListRow that opens the system's date or time picker. */
+export function DateTimeField({
+  label,
+  icon,
+  mode,
+  value,
+  formattedValue,
+  maximumDate,
+  onChange,
+  confirmLabel,
+  cancelLabel,
+}: DateTimeFieldProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const [isOpen, setIsOpen] = useState(false);
+  const [draft, setDraft] = useState(value);
+
+  function openPicker() {
+    setDraft(value);
+    setIsOpen(true);
+  }
+
+  function closePicker() {
+    setIsOpen(false);
+  }
+
+  function confirmDate(date: Date) {
+    closePicker();
+    // Android limits only the calendar day, so the time of day can exceed maximumDate.
+    onChange(maximumDate && date > maximumDate ? maximumDate : date);
+  }
+
+  const pickerProps = {
+    testID: 'date-time-picker',
+    mode,
+    value: draft,
+    maximumDate,
+    accentColor: colors.accent,
+  };
+  return (
+    <>
+      <ListRow
+        title={label}
+        icon={icon}
+        value={formattedValue}
+        aria-label={`${label}, ${formattedValue}`}
+        onPress={openPicker}
+      />
+      {/* Android's picker is a dialog that opens on mount; the iOS picker is an inline view. */}
+      {Platform.OS === 'android' ? (
+        isOpen && (
+          <DateTimePicker
+            {...pickerProps}
+            positiveButton={{ label: confirmLabel }}
+            negativeButton={{ label: cancelLabel }}
+            onValueChange={(_event, date) => confirmDate(date)}
+            onDismiss={closePicker}
+          />
+        )
+      ) : (
+        <Dialog
+          visible={isOpen}
+          title={label}
+          onClose={closePicker}
+          buttons={[
+            { label: cancelLabel, onPress: closePicker },
+            { label: confirmLabel, onPress: () => confirmDate(draft) },
+          ]}
+        >
+          <DateTimePicker
+            {...pickerProps}
+            display="spinner"
+            themeVariant={scheme}
+            onValueChange={(_event, date) => setDraft(date)}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}

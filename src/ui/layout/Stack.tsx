@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { spacing, type SpacingToken } from '@/ui/theme/tokens';
+
+export type StackProps = ViewProps & {
+  gap?: SpacingToken;
+  align?: FlexStyle['alignItems'];
+  justify?: FlexStyle['justifyContent'];
+  flex?: number;
+};
+
+export function Stack({
+  gap = 'md',
+  align,
+  justify,
+  flex,
+  style,
+  ...props
+}: StackProps): ReactElement {
+  return (
+    <View
+      style={[{ gap: spacing[gap], alignItems: align, justifyContent: justify, flex }, style]}
+      {...props}
+    />
+  );
+}

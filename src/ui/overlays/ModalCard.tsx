@@ -1,0 +1,116 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Stack } from '@/ui/layout/Stack';
+import { Text } from '@/ui/Text';
+import { createThemedStyles } from '@/ui/theme/createThemedStyles';
+import { radius, spacing } from '@/ui/theme/tokens';
+
+export type OverlayProps = {
+  visible: boolean;
+  title: string;
+  message?: string;
+  /** Called for a tap on the scrim, Android's back button and VoiceOver's escape gesture. */
+  onClose: () => void;
+};
+
+/** Hides the card and then runs `action`, which must set `visible` to false or unmount the card. */
+type RunAfterDismissal = (action: () => void) => void;
+
+type ModalCardProps = OverlayProps & {
+  renderBody?: (runAfterDismissal: RunAfterDismissal) => ReactNode;
+  renderFooter: (runAfterDismissal: RunAfterDismissal) => ReactNode;
+};
+
+/** The floating card under every overlay. Its body scrolls, and its footer stays in view. */
+export function ModalCard({
+  visible,
+  title,
+  message,
+  onClose,
+  renderBody,
+  renderFooter,
+}: ModalCardProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [pending, setPending] = useState<{ action: () => void }>();
+
+  // iOS cannot present or dismiss a view controller while this one is being dismissed.
+  // Only iOS calls onDismiss, and only iOS needs the wait.
+  const runAfterDismissal: RunAfterDismissal = action => {
+    if (Platform.OS === 'ios') setPending({ action });
+    else action();
+  };
+
+  function handleDismiss() {
+    setPending(undefined);
+    pending?.action();
+  }
+
+  return (
+    <Modal
+      visible={visible && !pending}
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      onDismiss={handleDismiss}
+    >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        testID="scrim"
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        pointerEvents="box-none"
+        style={styles.container}
+      >
+        <View
+          role="dialog"
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.card,
+            { marginTop: insets.top + spacing.md, marginBottom: insets.bottom + spacing.md },
+          ]}
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            <Stack gap="xs">
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {message ? <Text color="textSecondary">{message}</Text> : null}
+            </Stack>
+            {renderBody?.(runAfterDismissal)}
+          </ScrollView>
+          <View style={styles.footer}>{renderFooter(runAfterDismissal)}</View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  scrim: { backgroundColor: colors.scrim },
+  container: { flex: 1, justifyContent: 'flex-end' },
+  card: {
+    flexShrink: 1,
+    marginHorizontal: spacing.md,
+    borderRadius: radius.xl,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+  body: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.lg },
+  footer: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+}));
