@@ -26,7 +26,7 @@ type ListRowProps = {
   showChevron?: boolean;
   onPress?: () => void;
   disabled?: boolean;
-  role?: 'button' | 'radio' | 'checkbox';
+  role?: 'button' | 'radio' | 'checkbox' | 'switch';
   'aria-label'?: string;
   'aria-checked'?: boolean;
   testID?: string;

@@ -74,7 +74,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xxs,
     borderRadius: radius.pill,
   },
   surface: { backgroundColor: colors.segmentSelected, boxShadow: shadows.card },

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Switch } from 'react-native';
+import { View } from 'react-native';
 import { ListRow } from './ListRow';
-import { spacing } from './theme/tokens';
-import { useTheme } from './theme/useTheme';
+import { createThemedStyles } from './theme/createThemedStyles';
+import { radius, spacing } from './theme/tokens';
 
 type SwitchRowProps = {
   title: string;
@@ -14,23 +14,41 @@ type SwitchRowProps = {
   disabled?: boolean;
 };
 
+/** The whole row is the switch, because the native control is less than 44 pt tall. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <ListRow
       {...rowProps}
-      action={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={rowProps.disabled}
-          hitSlop={spacing.md}
-          trackColor={{ false: colors.surfaceInset, true: colors.accent }}
-          thumbColor={value ? colors.textInverse : colors.borderStrong}
-          ios_backgroundColor={colors.surfaceInset}
-        />
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={
+        <View style={[styles.track, value && styles.trackOn]}>
+          <View style={[styles.thumb, value && styles.thumbOn]} />
+        </View>
       }
     />
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  track: {
+    width: 50,
+    height: 30,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surfaceSubtle,
+  },
+  trackOn: {
+    alignItems: 'flex-end',
+    paddingHorizontal: spacing.xxs,
+    borderColor: colors.accent,
+    backgroundColor: colors.accent,
+  },
+  thumb: { width: 20, height: 20, borderRadius: radius.pill, backgroundColor: colors.borderStrong },
+  thumbOn: { width: 24, height: 24, backgroundColor: colors.textOnAccent },
+}));

@@ -1,12 +1,15 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/layout/Row';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
-import { radius, size } from '@/ui/theme/tokens';
+import { radius, size, spacing } from '@/ui/theme/tokens';
+
+/** Below this window width, two steppers in a row leave room for three large digits. */
+const NARROW_WINDOW_WIDTH = 360;
 
 type StepperProps = {
   value: string;
@@ -32,6 +35,7 @@ export function Stepper({
   style,
 }: StepperProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().width < NARROW_WINDOW_WIDTH && value.length > 3;
   return (
     <Row gap="none" style={[styles.stepper, style]}>
       <IconButton
@@ -42,7 +46,13 @@ export function Stepper({
         onPress={onDecrement}
       />
       <View accessible aria-live="polite" pointerEvents="none" style={styles.readout}>
-        <Text variant="figure" tabular align="center" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant={isCompact ? 'captionStrong' : 'figure'}
+          tabular
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {value}
         </Text>
         {unit ? (
@@ -69,5 +79,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceSubtle,
   },
   // The readout overlaps the empty edge of each button's target, to fit "102.5" in the dock.
-  readout: { flexGrow: 1, flexShrink: 1, minWidth: size.minTouchTarget, marginHorizontal: -12 },
+  readout: { flexGrow: 1, flexShrink: 1, minWidth: spacing.xxxl, marginHorizontal: -14 },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '@/ui/Button';
+import { spacing } from '@/ui/theme/tokens';
 import { Row } from './Row';
 
 type ButtonRowProps = { buttons: readonly ButtonProps[] };
@@ -21,6 +22,6 @@ export function ButtonRow({ buttons }: ButtonRowProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  other: { flexGrow: 1, maxWidth: '100%' },
-  last: { flexGrow: 6, maxWidth: '100%' },
+  other: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: spacing.md },
+  last: { flexGrow: 3, maxWidth: '100%', paddingHorizontal: spacing.md },
 });

@@ -102,7 +102,7 @@ export function ModalCard({
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  scrim: { backgroundColor: colors.scrim },
+  scrim: { backgroundColor: colors.scrim, outlineStyle: 'solid', outlineWidth: 0 },
   container: { flex: 1, justifyContent: 'flex-end' },
   card: {
     flexShrink: 1,

@@ -186,5 +186,4 @@ export const motion = {
   durationMs: { fast: 120, standard: 200, slow: 400, countUp: 800 },
   pressedScale: 0.96,
   pressedOpacity: 0.7,
-  disabledOpacity: 0.4,
 } as const;
