@@ -14,6 +14,7 @@ import { HIP_ABDUCTION_AND_ADDUCTION } from './exercises/hipAbductionAndAdductio
 import { HIP_EXTENSIONS } from './exercises/hipExtensions';
 import { LEG_EXTENSIONS_AND_CURLS } from './exercises/legExtensionsAndCurls';
 import { LUNGES } from './exercises/lunges';
+import { POWER_LIFTS } from './exercises/powerLifts';
 import { PUSH_UPS_AND_DIPS } from './exercises/pushUpsAndDips';
 import { REAR_DELTS_AND_ROTATORS } from './exercises/rearDeltsAndRotators';
 import { ROWS } from './exercises/rows';
@@ -50,6 +51,7 @@ const DEFINITIONS: readonly ExerciseDefinition[] = [
   ...CORE_STABILITY,
   ...TRUNK_ROTATIONS,
   ...CONDITIONING,
+  ...POWER_LIFTS,
 ];
 
 function createBundledExercise(definition: ExerciseDefinition): Exercise {
