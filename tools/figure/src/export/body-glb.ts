@@ -1,6 +1,7 @@
 import {
   Document,
   NodeIO,
+  VertexLayout,
   type Accessor,
   type Primitive,
   type TypedArray,
@@ -67,5 +68,8 @@ export async function encodeBodyGlb(surface: BodySurface): Promise<Uint8Array> {
     const mesh = document.createMesh().addPrimitive(createPrimitive(document, surface, muscleId));
     scene.addChild(document.createNode(muscleId ?? SKIN_NODE_NAME).setMesh(mesh));
   }
-  return new NodeIO().registerExtensions([KHRMeshQuantization]).writeBinary(document);
+  return new NodeIO()
+    .setVertexLayout(VertexLayout.SEPARATE)
+    .registerExtensions([KHRMeshQuantization])
+    .writeBinary(document);
 }

@@ -34,11 +34,7 @@ export function clipOutlines(
   return fields.map(field => {
     const rounded = field.map((distance, vertex) => {
       const midlineDistance = mesh.positions[vertex * 3] - parameters.midlineInsetCm;
-      return computeSmoothMinimum(
-        computeSmoothMinimum(distance, clearances[vertex], radius),
-        midlineDistance,
-        radius,
-      );
+      return Math.min(computeSmoothMinimum(distance, clearances[vertex], radius), midlineDistance);
     });
     // Midline vertices have neighbours on one side only, which would pull them inside.
     smoothAttribute(rounded, mesh.adjacency, {
