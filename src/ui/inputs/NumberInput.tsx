@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { radius, size, spacing } from '@/ui/theme/tokens';
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { getNumberKeypadProps, type NumberKeypad } from './numberKeypad';
+import { useInputFocus } from './useInputFocus';
 
 type NumberInputProps = BaseInputProps & {
   keypad: NumberKeypad;
@@ -22,18 +23,11 @@ export function NumberInput({
   ...props
 }: NumberInputProps): ReactElement {
   const styles = useStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusHandlers } = useInputFocus({ onFocus, onBlur });
   return (
     <BaseInput
       textVariant="headline"
-      onFocus={event => {
-        setIsFocused(true);
-        onFocus?.(event);
-      }}
-      onBlur={event => {
-        setIsFocused(false);
-        onBlur?.(event);
-      }}
+      {...focusHandlers}
       style={[
         styles.box,
         styles[variant],

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { radius, size, spacing } from '@/ui/theme/tokens';
 import { BaseInput, type BaseInputProps } from './BaseInput';
 import { FieldError } from './FieldError';
+import { useInputFocus } from './useInputFocus';
 
 export type TextFieldProps = Omit<BaseInputProps, 'style'> & {
   /** A suffix inside the box. */
@@ -24,7 +25,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusHandlers } = useInputFocus({ onFocus, onBlur });
   const isInvalid = Boolean(error);
   return (
     <Stack gap="xs" style={style}>
@@ -34,14 +35,7 @@ export function TextField({
       <Row style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
         <BaseInput
           accessibilityHint={error}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
+          {...focusHandlers}
           style={[
             styles.input,
             props.multiline && styles.multiline,
