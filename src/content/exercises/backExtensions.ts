@@ -59,7 +59,7 @@ export const BACK_EXTENSIONS: ExerciseDefinition[] = [
     injuryTags: ['lower-back', 'neck', 'shoulder'],
     steps: [
       'Lie face down with your arms stretched overhead.',
-      'Lift your arms, chest and legs a few inches.',
+      'Lift your arms, chest and legs just off the floor.',
       'Hold for two seconds and lower.',
     ],
     cues: ['Reach long rather than high', 'Eyes on the floor'],

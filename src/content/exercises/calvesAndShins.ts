@@ -56,7 +56,7 @@ export const CALVES_AND_SHINS: ExerciseDefinition[] = [
     muscleScores: { tibialis: 100 },
     injuryTags: ['ankle'],
     steps: [
-      'Lean your hips and back on a wall with your heels about a foot from it.',
+      'Lean your hips and back on a wall with your heels a short step from it.',
       'With straight knees, pull your toes up as high as they go.',
       'Lower them gently to the floor.',
     ],
@@ -205,7 +205,7 @@ export const CALVES_AND_SHINS: ExerciseDefinition[] = [
     movementPattern: 'calf-raise',
     priority: 'niche',
     measurement: 'weight-reps',
-    muscleScores: { calves: 70 },
+    muscleScores: { calves: 75 },
     injuryTags: ['ankle'],
     steps: [
       'Sit on the floor with one leg straight and a band around the ball of that foot.',
@@ -213,7 +213,7 @@ export const CALVES_AND_SHINS: ExerciseDefinition[] = [
       'Point your foot away and let it come back slowly.',
       'Change feet after the set.',
     ],
-    cues: ['Press a gas pedal to the floor', 'Hands stay still'],
+    cues: ['Press a pedal to the floor', 'Hands stay still'],
     mistakes: [
       'Looping the band on the toes, where it slips',
       'Curling the toes instead of moving the ankle',

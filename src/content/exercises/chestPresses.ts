@@ -80,7 +80,7 @@ export const CHEST_PRESSES: ExerciseDefinition[] = [
     movementPattern: 'incline-push',
     priority: 'staple',
     measurement: 'weight-reps',
-    muscleScores: { chest: 90, shoulders: 55, triceps: 45 },
+    muscleScores: { chest: 95, shoulders: 55, triceps: 45 },
     injuryTags: ['shoulder', 'elbow', 'wrist'],
     steps: [
       'Set a bench to about 30 degrees and sit back with the dumbbells on your thighs.',
@@ -108,7 +108,7 @@ export const CHEST_PRESSES: ExerciseDefinition[] = [
     movementPattern: 'incline-push',
     priority: 'staple',
     measurement: 'weight-reps',
-    muscleScores: { chest: 90, shoulders: 55, triceps: 50 },
+    muscleScores: { chest: 95, shoulders: 55, triceps: 50 },
     injuryTags: ['shoulder', 'elbow', 'wrist'],
     steps: [
       'Lie on a bench set to about 30 degrees and grip the bar just outside your shoulders.',
@@ -191,7 +191,7 @@ export const CHEST_PRESSES: ExerciseDefinition[] = [
     movementPattern: 'horizontal-push',
     priority: 'common',
     measurement: 'weight-reps',
-    muscleScores: { chest: 90, triceps: 55, shoulders: 30 },
+    muscleScores: { chest: 85, triceps: 55, shoulders: 30 },
     injuryTags: ['shoulder', 'elbow', 'wrist'],
     steps: [
       'Hook your legs into a decline bench and lie back.',
@@ -358,13 +358,13 @@ export const CHEST_PRESSES: ExerciseDefinition[] = [
     muscleScores: { chest: 90, shoulders: 55, triceps: 45 },
     injuryTags: ['shoulder', 'elbow', 'wrist'],
     steps: [
-      'Center a 30-degree bench under the Smith bar and set the stops.',
+      'Centre a 30-degree bench under the Smith bar and set the stops.',
       'Unhook the bar with your hands a little wider than your shoulders.',
       'Lower it to just under your collarbones.',
       'Drive it back up the track.',
     ],
     cues: ['Forearms line up with the rails', 'Pause an instant on your chest'],
-    mistakes: ['Placing the bench off center', 'Rolling the wrists back to clear the hooks'],
+    mistakes: ['Placing the bench off centre', 'Rolling the wrists back to clear the hooks'],
   },
   {
     id: 'cable-chest-press',

@@ -173,7 +173,7 @@ export const CONDITIONING: ExerciseDefinition[] = [
     priority: 'niche',
     measurement: 'duration',
     muscleScores: { abs: 60, shoulders: 35, obliques: 30, glutes: 30, calves: 25 },
-    injuryTags: ['wrist', 'shoulder', 'lower-back', 'ankle'],
+    injuryTags: ['wrist', 'shoulder', 'lower-back', 'ankle', 'knee'],
     steps: [
       'Hold a high plank with your feet together.',
       'Hop your feet wide.',

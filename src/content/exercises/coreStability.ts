@@ -121,7 +121,7 @@ export const CORE_STABILITY: ExerciseDefinition[] = [
       'Face the other way for the second half.',
     ],
     cues: ["Don't let the cable turn you", 'Knees soft, glutes on'],
-    mistakes: ['Leaning away from the stack', 'Letting the hands drift off center'],
+    mistakes: ['Leaning on the cable instead of bracing', 'Letting the hands drift off centre'],
   },
   {
     id: 'band-pallof-press',

@@ -43,7 +43,7 @@ export const CRUNCHES_AND_LEG_RAISES: ExerciseDefinition[] = [
       'Uncurl until your abs stretch.',
     ],
     cues: ['Hips stay over your knees', 'Roll up like a carpet'],
-    mistakes: ['Sitting back onto the heels', 'Pulling the rope with the arms'],
+    mistakes: ['Rocking the hips back instead of curling', 'Pulling the rope with the arms'],
   },
   {
     id: 'decline-crunch',

@@ -247,7 +247,7 @@ export const CURLS: ExerciseDefinition[] = [
       'Resist it all the way down.',
     ],
     cues: ['Keep tension at both ends', 'Elbows just ahead of your hips'],
-    mistakes: ['Leaning away from the stack', 'Drawing the elbows back into a row'],
+    mistakes: ['Leaning back against the weight', 'Drawing the elbows back into a row'],
   },
   {
     id: 'cable-hammer-curl',

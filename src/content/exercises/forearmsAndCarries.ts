@@ -61,7 +61,7 @@ export const FOREARMS_AND_CARRIES: ExerciseDefinition[] = [
     injuryTags: ['wrist', 'elbow'],
     steps: [
       'Stand with the bar behind your thighs, palms facing back.',
-      'Curl your wrists to lift it a few inches.',
+      'Curl your wrists to lift it behind you.',
       'Hold, then let your hands straighten.',
     ],
     cues: ['Arms hang straight', 'Take the bar from a rack'],

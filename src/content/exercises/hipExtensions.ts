@@ -78,7 +78,7 @@ export const HIP_EXTENSIONS: ExerciseDefinition[] = [
       'Lower to just above the stops.',
     ],
     cues: ['Pivot on your shoulder blades', 'Keep your knees apart'],
-    mistakes: ['Using a bench that can slide', 'Throwing the head back'],
+    mistakes: ['Using a bench that can slide', 'Tipping the head back over the bench'],
   },
   {
     id: 'dumbbell-hip-thrust',

@@ -11,13 +11,14 @@ export const LEG_EXTENSIONS_AND_CURLS: ExerciseDefinition[] = [
       'Single Leg Extension (Machine)',
       'Quad Extension',
       'Knee Extension',
+      'Seated Leg Extension (Machine)',
     ],
     type: 'isolation',
     equipment: ['machine'],
     movementPattern: 'knee-extension',
     priority: 'staple',
     measurement: 'weight-reps',
-    muscleScores: { quads: 90 },
+    muscleScores: { quads: 95 },
     injuryTags: ['knee'],
     steps: [
       "Line your knees up with the machine's pivot and set the pad just above your ankles.",
@@ -155,6 +156,6 @@ export const LEG_EXTENSIONS_AND_CURLS: ExerciseDefinition[] = [
       'Straighten them against the pull.',
     ],
     cues: ['Keep your thighs on the floor', 'Crawl forward for more tension'],
-    mistakes: ['Arching the lower back', 'Letting the band whip the feet down'],
+    mistakes: ['Lifting the hips as the band tightens', 'Letting the band whip the feet down'],
   },
 ];

@@ -38,6 +38,7 @@ export const LUNGES: ExerciseDefinition[] = [
       'Bulgarians',
       'BSS',
       'RFESS',
+      'Bulgarian Split Squat (Weighted)',
     ],
     type: 'compound',
     equipment: ['dumbbell'],

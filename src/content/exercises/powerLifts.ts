@@ -42,7 +42,7 @@ export const POWER_LIFTS: ExerciseDefinition[] = [
     measurement: 'weight-reps',
     muscleScores: {
       glutes: 70,
-      traps: 70,
+      traps: 65,
       hamstrings: 50,
       quads: 50,
       'lower-back': 50,
@@ -99,7 +99,7 @@ export const POWER_LIFTS: ExerciseDefinition[] = [
     movementPattern: 'squat',
     priority: 'common',
     measurement: 'weight-reps',
-    muscleScores: { quads: 80, shoulders: 75, glutes: 65, triceps: 45, abs: 30, adductors: 30 },
+    muscleScores: { quads: 80, shoulders: 75, glutes: 55, triceps: 45, abs: 30, adductors: 30 },
     injuryTags: ['knee', 'hip', 'ankle', 'lower-back', 'shoulder', 'wrist', 'elbow', 'neck'],
     steps: [
       'Hold the bar on the front of your shoulders.',
@@ -122,7 +122,7 @@ export const POWER_LIFTS: ExerciseDefinition[] = [
     movementPattern: 'squat',
     priority: 'common',
     measurement: 'weight-reps',
-    muscleScores: { quads: 75, shoulders: 70, glutes: 60, triceps: 40, abs: 30, adductors: 30 },
+    muscleScores: { quads: 75, shoulders: 70, glutes: 55, triceps: 40, abs: 30, adductors: 30 },
     injuryTags: ['knee', 'hip', 'ankle', 'lower-back', 'shoulder', 'wrist', 'elbow', 'neck'],
     steps: [
       'Rack two kettlebells at your chest, elbows tucked.',

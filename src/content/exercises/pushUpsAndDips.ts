@@ -87,7 +87,7 @@ export const PUSH_UPS_AND_DIPS: ExerciseDefinition[] = [
     steps: [
       'Put your hands on the edge of a bench and walk your feet back.',
       'Keep your body straight as you bring your chest to the edge.',
-      'Push back to straight arms.',
+      'Push yourself away until your elbows are straight.',
     ],
     cues: ['Aim your lower chest at the bench', 'Use a lower surface as you improve'],
     mistakes: ['Standing so far back that the face meets the edge', 'Bending at the waist'],

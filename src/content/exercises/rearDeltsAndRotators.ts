@@ -175,7 +175,7 @@ export const REAR_DELTS_AND_ROTATORS: ExerciseDefinition[] = [
     movementPattern: 'shoulder-raise',
     priority: 'common',
     measurement: 'bodyweight-reps',
-    muscleScores: { traps: 75, 'rear-delts': 50, shoulders: 35, 'lower-back': 20 },
+    muscleScores: { traps: 70, 'rear-delts': 50, shoulders: 35, 'lower-back': 20 },
     injuryTags: ['shoulder', 'neck'],
     steps: [
       'Lie on your stomach with your arms overhead in a Y.',

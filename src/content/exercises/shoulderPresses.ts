@@ -15,6 +15,7 @@ export const SHOULDER_PRESSES: ExerciseDefinition[] = [
       'Shoulder Press (Barbell)',
       'Standing Overhead Press',
       'Standing Barbell Shoulder Press',
+      'Strict Military Press',
     ],
     type: 'compound',
     equipment: ['barbell'],
@@ -121,7 +122,7 @@ export const SHOULDER_PRESSES: ExerciseDefinition[] = [
     movementPattern: 'vertical-push',
     priority: 'common',
     measurement: 'weight-reps',
-    muscleScores: { shoulders: 95, triceps: 55, traps: 30, chest: 20 },
+    muscleScores: { shoulders: 90, triceps: 55, traps: 30, chest: 20 },
     injuryTags: ['shoulder', 'elbow', 'wrist', 'lower-back', 'neck'],
     steps: [
       'Set an upright bench in a rack, with the bar just below your reach.',
@@ -144,7 +145,7 @@ export const SHOULDER_PRESSES: ExerciseDefinition[] = [
     injuryTags: ['shoulder', 'elbow', 'wrist', 'lower-back', 'neck', 'knee'],
     steps: [
       'Stand with the bar resting on the front of your shoulders.',
-      'Dip a few inches by bending your knees.',
+      'Bend your knees into a shallow dip.',
       'Drive up fast so that the bar leaves your shoulders.',
       'Press it to lockout.',
       'Soften your knees to catch it on the way down.',
@@ -185,6 +186,7 @@ export const SHOULDER_PRESSES: ExerciseDefinition[] = [
       'Standing Overhead Press (Dumbbell)',
       'Dumbbell OHP',
       'Dumbbell Military Press',
+      'One-Arm Standing Dumbbell Press',
     ],
     type: 'compound',
     equipment: ['dumbbell'],

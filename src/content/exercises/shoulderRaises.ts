@@ -20,7 +20,7 @@ export const SHOULDER_RAISES: ExerciseDefinition[] = [
     movementPattern: 'shoulder-raise',
     priority: 'staple',
     measurement: 'weight-reps',
-    muscleScores: { shoulders: 90, traps: 30, 'rear-delts': 20 },
+    muscleScores: { shoulders: 95, traps: 30, 'rear-delts': 20 },
     injuryTags: ['shoulder', 'neck'],
     steps: [
       'Stand with a dumbbell at each side and a slight bend in your elbows.',
@@ -46,7 +46,7 @@ export const SHOULDER_RAISES: ExerciseDefinition[] = [
     movementPattern: 'shoulder-raise',
     priority: 'staple',
     measurement: 'weight-reps',
-    muscleScores: { shoulders: 90, traps: 25, 'rear-delts': 20 },
+    muscleScores: { shoulders: 95, traps: 25, 'rear-delts': 20 },
     injuryTags: ['shoulder', 'neck'],
     steps: [
       'Stand side-on to a low pulley and take the handle in your far hand.',
@@ -55,7 +55,7 @@ export const SHOULDER_RAISES: ExerciseDefinition[] = [
       'Turn around for the other arm.',
     ],
     cues: ['Push your knuckles away from the machine', 'Hold the frame to stay still'],
-    mistakes: ['Jerking the first few inches', 'Bending the elbow more as you lift'],
+    mistakes: ['Jerking the handle out of the bottom', 'Bending the elbow more as you lift'],
   },
   {
     id: 'machine-lateral-raise',
@@ -169,7 +169,7 @@ export const SHOULDER_RAISES: ExerciseDefinition[] = [
       'Hold the bar at your thighs with a shoulder-width overhand grip.',
       'Draw it up your body, elbows out to the sides.',
       'Stop when your elbows reach shoulder height.',
-      'Lower to straight arms.',
+      'Let the bar slide back to your thighs.',
     ],
     cues: ['Elbows stay above your wrists', 'Go wider if your shoulders pinch'],
     mistakes: ['Pulling to the chin with a narrow grip', 'Swinging the bar away from the body'],

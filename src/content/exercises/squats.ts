@@ -21,7 +21,7 @@ export const SQUATS: ExerciseDefinition[] = [
     measurement: 'weight-reps',
     muscleScores: {
       quads: 100,
-      glutes: 80,
+      glutes: 85,
       adductors: 50,
       'lower-back': 40,
       hamstrings: 20,
@@ -52,7 +52,7 @@ export const SQUATS: ExerciseDefinition[] = [
     movementPattern: 'squat',
     priority: 'staple',
     measurement: 'weight-reps',
-    muscleScores: { quads: 85, glutes: 70, adductors: 45, abs: 25, 'lower-back': 20 },
+    muscleScores: { quads: 85, glutes: 55, adductors: 45, abs: 25, 'lower-back': 20 },
     injuryTags: ['knee', 'hip', 'ankle', 'lower-back'],
     steps: [
       'Hold one dumbbell upright against your chest, cupping its top end.',
@@ -72,7 +72,7 @@ export const SQUATS: ExerciseDefinition[] = [
     movementPattern: 'squat',
     priority: 'staple',
     measurement: 'weight-reps',
-    muscleScores: { quads: 85, glutes: 70, adductors: 45, abs: 25, 'lower-back': 20 },
+    muscleScores: { quads: 85, glutes: 55, adductors: 45, abs: 25, 'lower-back': 20 },
     injuryTags: ['knee', 'hip', 'ankle', 'lower-back'],
     steps: [
       'Hold a kettlebell by the horns at your breastbone.',
@@ -92,7 +92,7 @@ export const SQUATS: ExerciseDefinition[] = [
     movementPattern: 'squat',
     priority: 'staple',
     measurement: 'bodyweight-reps',
-    muscleScores: { quads: 75, glutes: 60, adductors: 35, calves: 10 },
+    muscleScores: { quads: 75, glutes: 50, adductors: 35, calves: 10 },
     injuryTags: ['knee', 'hip', 'ankle'],
     steps: [
       'Stand with your feet shoulder-width apart.',
@@ -100,7 +100,7 @@ export const SQUATS: ExerciseDefinition[] = [
       'Lower until your hips are below your knees, if you can.',
       'Stand until your hips are fully open.',
     ],
-    cues: ['Heels stay heavy', 'Show the logo on your shirt'],
+    cues: ['Heels stay heavy', 'Keep your chest facing the wall ahead'],
     mistakes: ['Doing fast half reps', 'Knocking the knees together'],
   },
   {
@@ -112,7 +112,7 @@ export const SQUATS: ExerciseDefinition[] = [
     movementPattern: 'squat',
     priority: 'staple',
     measurement: 'weight-reps',
-    muscleScores: { quads: 80, glutes: 65, adductors: 35, abs: 15 },
+    muscleScores: { quads: 80, glutes: 55, adductors: 35, abs: 15 },
     injuryTags: ['knee', 'hip', 'ankle'],
     steps: [
       'Stand on a band, feet shoulder-width apart, and hold its ends at your shoulders.',
@@ -139,8 +139,8 @@ export const SQUATS: ExerciseDefinition[] = [
     movementPattern: 'squat',
     priority: 'staple',
     measurement: 'weight-reps',
-    muscleScores: { quads: 95, glutes: 65, adductors: 45, hamstrings: 15 },
-    injuryTags: ['knee', 'hip', 'lower-back'],
+    muscleScores: { quads: 95, glutes: 55, adductors: 45, hamstrings: 15 },
+    injuryTags: ['knee', 'hip', 'lower-back', 'ankle'],
     steps: [
       'Sit with your hips deep in the seat and your feet shoulder-width apart on the platform.',
       'Push the sled up and release the catches.',
@@ -159,7 +159,7 @@ export const SQUATS: ExerciseDefinition[] = [
     movementPattern: 'squat',
     priority: 'staple',
     measurement: 'weight-reps',
-    muscleScores: { quads: 100, glutes: 70, adductors: 45, abs: 35, 'lower-back': 35, traps: 20 },
+    muscleScores: { quads: 100, glutes: 55, adductors: 45, abs: 35, 'lower-back': 35, traps: 20 },
     injuryTags: ['knee', 'hip', 'lower-back', 'ankle', 'wrist', 'shoulder', 'elbow'],
     steps: [
       'Rack the bar on the front of your shoulders, fingertips under it and elbows high.',
@@ -179,7 +179,7 @@ export const SQUATS: ExerciseDefinition[] = [
     movementPattern: 'squat',
     priority: 'niche',
     measurement: 'weight-reps',
-    muscleScores: { quads: 85, glutes: 85, adductors: 50, 'lower-back': 45, hamstrings: 30 },
+    muscleScores: { quads: 85, glutes: 80, adductors: 50, 'lower-back': 45, hamstrings: 30 },
     injuryTags: ['knee', 'hip', 'lower-back', 'ankle', 'shoulder'],
     steps: [
       'Put a knee-high box behind you and unrack the bar on your back.',
@@ -199,7 +199,7 @@ export const SQUATS: ExerciseDefinition[] = [
     movementPattern: 'squat',
     priority: 'common',
     measurement: 'weight-reps',
-    muscleScores: { quads: 85, glutes: 70, adductors: 35, forearms: 25, 'lower-back': 25 },
+    muscleScores: { quads: 85, glutes: 55, adductors: 35, forearms: 25, 'lower-back': 25 },
     injuryTags: ['knee', 'hip', 'ankle', 'lower-back'],
     steps: [
       'Stand hip-width apart with a dumbbell hanging at each side.',
@@ -238,7 +238,7 @@ export const SQUATS: ExerciseDefinition[] = [
     movementPattern: 'squat',
     priority: 'staple',
     measurement: 'weight-reps',
-    muscleScores: { quads: 100, glutes: 60, adductors: 40 },
+    muscleScores: { quads: 100, glutes: 50, adductors: 40 },
     injuryTags: ['knee', 'hip', 'ankle', 'lower-back'],
     steps: [
       'Lean into the back pad with your shoulders under the pads and your feet mid-platform.',
@@ -262,8 +262,8 @@ export const SQUATS: ExerciseDefinition[] = [
     movementPattern: 'squat',
     priority: 'common',
     measurement: 'weight-reps',
-    muscleScores: { quads: 90, glutes: 60, adductors: 40, hamstrings: 15 },
-    injuryTags: ['knee', 'hip', 'lower-back'],
+    muscleScores: { quads: 90, glutes: 50, adductors: 40, hamstrings: 15 },
+    injuryTags: ['knee', 'hip', 'lower-back', 'ankle'],
     steps: [
       'Move the seat in until your knees are bent past 90 degrees.',
       'Set your feet flat, hip-width apart.',

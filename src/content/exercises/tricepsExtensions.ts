@@ -277,7 +277,7 @@ export const TRICEPS_EXTENSIONS: ExerciseDefinition[] = [
       'Bend only your elbows, so that your head dips under the bar.',
       'Push back to straight arms.',
     ],
-    cues: ['Elbows point at the floor', 'A higher bar is easier'],
+    cues: ['Keep your elbows narrow and low', 'A higher bar is easier'],
     mistakes: ['Piking the hips back', 'Spreading the elbows into a push-up'],
   },
 ];

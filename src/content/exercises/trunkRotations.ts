@@ -84,7 +84,7 @@ export const TRUNK_ROTATIONS: ExerciseDefinition[] = [
       'Pull yourself upright with the opposite side of your waist.',
       'Change hands after the set.',
     ],
-    cues: ['Hips stay centered', 'Bend straight to the side'],
+    cues: ['Hips stay centred', 'Bend straight to the side'],
     mistakes: ['Holding two dumbbells, which cancel out', 'Leaning forward as you lower'],
   },
   {
