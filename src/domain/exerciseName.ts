@@ -27,7 +27,7 @@ const SPELLING_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
 ];
 
 function singularizeWord(word: string): string {
-  return word.replace(/(ss|ch|sh)es$/, '$1').replace(/([^s])s$/, '$1');
+  return word.replace(/(ss|ch|sh)es$/, '$1').replace(/([^su])s$/, '$1');
 }
 
 /** Returns the lowercase singular words of `name` in their canonical spelling, in input order. */

@@ -29,13 +29,19 @@ type ParsedQuery = {
 const ALIAS_COST = 1;
 const KEYWORD_COST = 2;
 
-/** Errors per character. A transposition in a five-letter word is two errors. */
-const FUZZY_THRESHOLD = 0.4;
+/** Errors per character: one in a word of 4 letters, two in a word of 8. */
+const FUZZY_THRESHOLD = 0.25;
 const MIN_FUZZY_WORD_LENGTH = 4;
 
 function indexName(name: string, baseCost: number): IndexedName {
   const words = tokenizeExerciseName(name);
-  return { words, joinedWords: words.join(''), baseCost };
+  // Tokenizing splits "pulldown", which a partial or misspelled query still spells as one word.
+  const writtenWords = name.toLowerCase().match(/[a-z]+/g) ?? [];
+  return {
+    words: [...new Set([...words, ...writtenWords])],
+    joinedWords: words.join(''),
+    baseCost,
+  };
 }
 
 function indexExercise(exercise: Exercise): IndexedExercise {
@@ -67,10 +73,27 @@ function buildSearchIndex(exercises: readonly Exercise[]): SearchIndex {
   };
 }
 
+/** Returns each spelling of `word` that has one pair of adjacent letters swapped. */
+function listTranspositions(word: string): string[] {
+  return Array.from(
+    { length: word.length - 1 },
+    (_, index) =>
+      word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
+  );
+}
+
+function listCompletions(index: SearchIndex, prefix: string): string[] {
+  return index.vocabulary.filter(word => word.startsWith(prefix));
+}
+
 /** Returns the words that start with `queryWord` or, if there are none, its closest corrections. */
 function findMatchingWords(index: SearchIndex, queryWord: string): string[] {
-  const completions = index.vocabulary.filter(word => word.startsWith(queryWord));
+  const completions = listCompletions(index, queryWord);
   if (completions.length > 0 || queryWord.length < MIN_FUZZY_WORD_LENGTH) return completions;
+
+  // Fuse counts a transposition as two errors, too many for a short word.
+  const corrections = listTranspositions(queryWord).flatMap(word => listCompletions(index, word));
+  if (corrections.length > 0) return corrections;
 
   // Typos seldom change the first letter, and requiring it rejects most accidental matches.
   return index.fuzzyVocabulary
@@ -107,6 +130,7 @@ function searchIndex(index: SearchIndex, queryText: string): Exercise[] {
     .map(({ exercise, names, keywords }) => ({
       exercise,
       cost: Math.min(...names.map(name => computeNameCost(name, keywords, query))),
+      isNamePrefix: names[0]?.joinedWords.startsWith(query.joinedWords) ?? false,
     }))
     .filter(result => result.cost < Infinity)
     .sort(
@@ -115,7 +139,7 @@ function searchIndex(index: SearchIndex, queryText: string): Exercise[] {
         first.cost - second.cost ||
         EXERCISE_PRIORITIES.indexOf(first.exercise.priority) -
           EXERCISE_PRIORITIES.indexOf(second.exercise.priority) ||
-        first.exercise.name.length - second.exercise.name.length,
+        Number(second.isNamePrefix) - Number(first.isNamePrefix),
     )
     .map(result => result.exercise);
 }
