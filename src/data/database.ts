@@ -1,0 +1,143 @@
+import type { KeyValueStore } from '@/services/keyValueStore';
+import { createAtomicStore } from './atomicStore';
+import { addQuarantine } from './quarantine';
+import { parseStoredValue, type StoredRecord } from './storedRecord';
+
+export type Database = {
+  /** Returns undefined for an absent value, and for an invalid one, which it quarantines. */
+  read: <Value>(record: StoredRecord<Value>) => Value | undefined;
+  /** Throws `ZodError` for an invalid value and `StorageWriteError` when the store refuses it. */
+  write: <Value>(record: StoredRecord<Value>, value: NoInfer<Value>) => void;
+  remove: (key: string) => void;
+  /** Stores every write of `operation`, or none if it throws. Its reads see its own writes. */
+  transact: <Result>(operation: () => Result) => Result;
+  /** Scans every key, so it is for rebuilds and exports rather than for screens. */
+  listKeys: (prefix: string) => string[];
+  /** Calls `listener` after each commit. */
+  subscribe: (listener: (changedKeys: ReadonlySet<string>) => void) => void;
+  /** Calls `listener` during the read that quarantines a value, possibly while React renders. */
+  subscribeToDamage: (listener: () => void) => void;
+};
+
+/** Parsed values by key. Undefined stands for an absent value. */
+type Values = Map<string, unknown>;
+
+const MAX_CACHED_VALUE_COUNT = 2000;
+
+export function createDatabase(keyValueStore: KeyValueStore): Database {
+  const store = addQuarantine(createAtomicStore(keyValueStore));
+  const cachedValues: Values = new Map();
+  const changeListeners: ((changedKeys: ReadonlySet<string>) => void)[] = [];
+  const damageListeners: (() => void)[] = [];
+  /** Defined during a transaction. */
+  let stagedValues: Values | undefined;
+
+  function cacheValue(key: string, value: unknown): void {
+    if (cachedValues.size >= MAX_CACHED_VALUE_COUNT) {
+      cachedValues.clear();
+    }
+    cachedValues.set(key, value);
+  }
+
+  function loadValue<Value>({ key, schema }: StoredRecord<Value>): Value | undefined {
+    const text = store.getString(key);
+    if (text === undefined) {
+      return undefined;
+    }
+    const value = parseStoredValue(text, schema);
+    if (value === undefined) {
+      store.quarantine(key, text);
+      damageListeners.forEach(listener => listener());
+    }
+    return value;
+  }
+
+  function read<Value>(record: StoredRecord<Value>): Value | undefined {
+    const knownValues = stagedValues?.has(record.key) ? stagedValues : cachedValues;
+    if (knownValues.has(record.key)) {
+      return knownValues.get(record.key) as Value | undefined;
+    }
+    const value = loadValue(record);
+    cacheValue(record.key, value);
+    return value;
+  }
+
+  function commit(values: Values): void {
+    if (values.size === 0) {
+      return;
+    }
+    const changes = new Map<string, string | null>();
+    values.forEach((value, key) =>
+      changes.set(key, value === undefined ? null : JSON.stringify(value)),
+    );
+    store.commit(changes);
+    values.forEach((value, key) => cacheValue(key, value));
+    const changedKeys = new Set(values.keys());
+    changeListeners.forEach(listener => listener(changedKeys));
+  }
+
+  function transact<Result>(operation: () => Result): Result {
+    if (stagedValues) {
+      return operation();
+    }
+    const values: Values = new Map();
+    let result: Result;
+    stagedValues = values;
+    try {
+      result = operation();
+    } finally {
+      stagedValues = undefined;
+    }
+    commit(values);
+    return result;
+  }
+
+  function stageValue(key: string, value: unknown): void {
+    transact(() => stagedValues?.set(key, value));
+  }
+
+  function listKeys(prefix: string): string[] {
+    const keys = new Set(store.listKeys(prefix));
+    stagedValues?.forEach((value, key) => {
+      if (value === undefined) {
+        keys.delete(key);
+      } else if (key.startsWith(prefix)) {
+        keys.add(key);
+      }
+    });
+    return [...keys];
+  }
+
+  return {
+    read,
+    write(record, value) {
+      record.schema.parse(value);
+      stageValue(record.key, value);
+    },
+    remove: key => stageValue(key, undefined),
+    transact,
+    listKeys,
+    subscribe: listener => changeListeners.push(listener),
+    subscribeToDamage: listener => damageListeners.push(listener),
+  };
+}
+
+export function readList<Item>(
+  database: Database,
+  record: StoredRecord<readonly Item[]>,
+): readonly Item[] {
+  return database.read(record) ?? [];
+}
+
+/** Removes the key instead of storing an empty list. */
+export function writeList<Item>(
+  database: Database,
+  record: StoredRecord<readonly Item[]>,
+  items: readonly Item[],
+): void {
+  if (items.length > 0) {
+    database.write(record, items);
+  } else {
+    database.remove(record.key);
+  }
+}

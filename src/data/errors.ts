@@ -1,0 +1,15 @@
+/** The key-value store refused a write. Nothing was changed. */
+export class StorageWriteError extends Error {
+  constructor(keys: readonly string[], cause: unknown) {
+    super(`Writing ${keys.length} key(s) failed, starting with "${keys[0]}"`, { cause });
+    this.name = 'StorageWriteError';
+  }
+}
+
+/** The data was written by a later version of the app. */
+export class NewerFormatError extends Error {
+  constructor(formatVersion: number, supportedVersion: number) {
+    super(`formatVersion must be at most ${supportedVersion}, received ${formatVersion}`);
+    this.name = 'NewerFormatError';
+  }
+}

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import type { Database } from './database';
+import { NewerFormatError } from './errors';
+import type { StoredRecord } from './storedRecord';
+
+export const FORMAT_VERSION = 1;
+
+const formatVersionRecord: StoredRecord<number> = { key: 'format-version', schema: z.int().min(1) };
+
+/** Marks a new store with the current format. Throws `NewerFormatError` for a later format. */
+export function ensureCurrentFormat(database: Database): void {
+  const formatVersion = database.read(formatVersionRecord);
+  if (formatVersion === undefined) {
+    database.write(formatVersionRecord, FORMAT_VERSION);
+  } else if (formatVersion > FORMAT_VERSION) {
+    throw new NewerFormatError(formatVersion, FORMAT_VERSION);
+  }
+}

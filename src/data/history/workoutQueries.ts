@@ -1,0 +1,80 @@
+import { readList, type Database } from '@/data/database';
+import {
+  getMonthKey,
+  isDateInRange,
+  type DateRange,
+  type LocalDate,
+  type Timestamp,
+} from '@/domain/calendar';
+import { sumBy } from '@/domain/collections';
+import type { FinishedWorkout, WorkoutReference } from '@/domain/workout';
+import {
+  getMonthEntriesRecord,
+  getWorkoutRecord,
+  monthSummariesRecord,
+  type MonthEntry,
+  type MonthSummary,
+} from './historyRecords';
+
+export type WorkoutQueries = {
+  findWorkout: (workoutId: string) => FinishedWorkout | undefined;
+  countWorkouts: () => number;
+  /** Returns the newest `limit` references up to `lastDate`, newest first. Reads no workout. */
+  listLatestReferences: (limit: number, lastDate?: LocalDate) => WorkoutReference[];
+  /** Oldest first. Reads no workout. */
+  listReferencesInRange: (range: DateRange) => WorkoutReference[];
+  /** Oldest first. */
+  listWorkoutsInRange: (range: DateRange) => FinishedWorkout[];
+  /** Oldest first. */
+  listWorkoutsEndedSince: (time: Timestamp) => FinishedWorkout[];
+};
+
+/** Skips ids that have no readable workout. */
+export function readWorkouts(database: Database, workoutIds: readonly string[]): FinishedWorkout[] {
+  return workoutIds.flatMap(workoutId => database.read(getWorkoutRecord(workoutId)) ?? []);
+}
+
+export function createWorkoutQueries(database: Database): WorkoutQueries {
+  const readMonths = () => readList(database, monthSummariesRecord);
+  const readEntries = ({ month }: MonthSummary) => readList(database, getMonthEntriesRecord(month));
+  const readEntryWorkouts = (entries: readonly WorkoutReference[]) =>
+    readWorkouts(
+      database,
+      entries.map(entry => entry.workoutId),
+    );
+
+  function listLatestReferences(limit: number, lastDate = '9999-12-31'): WorkoutReference[] {
+    const references: WorkoutReference[] = [];
+    const months = readMonths().filter(({ month }) => month <= getMonthKey(lastDate));
+    for (const summary of months.reverse()) {
+      if (references.length >= limit) {
+        break;
+      }
+      const entries = readEntries(summary).filter(entry => entry.localDate <= lastDate);
+      references.push(...entries.reverse());
+    }
+    return references.slice(0, limit);
+  }
+
+  function listReferencesInRange(range: DateRange): MonthEntry[] {
+    return readMonths()
+      .filter(({ month }) => getMonthKey(range.first) <= month && month <= getMonthKey(range.last))
+      .flatMap(readEntries)
+      .filter(entry => isDateInRange(entry.localDate, range));
+  }
+
+  return {
+    findWorkout: workoutId => database.read(getWorkoutRecord(workoutId)),
+    countWorkouts: () => sumBy(readMonths(), summary => summary.workoutCount),
+    listLatestReferences,
+    listReferencesInRange,
+    listWorkoutsInRange: range => readEntryWorkouts(listReferencesInRange(range)),
+    listWorkoutsEndedSince: time =>
+      readEntryWorkouts(
+        readMonths()
+          .filter(summary => summary.latestEndedAt >= time)
+          .flatMap(readEntries)
+          .filter(entry => entry.endedAt >= time),
+      ),
+  };
+}

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import type { Settings } from '@/domain/settings';
+import type { ActiveWorkout } from '@/domain/workout';
+import { customExerciseSchema, exercisePreferenceSchema } from './schemas/exerciseSchemas';
+import { hiitCircuitSchema, programRunSchema, routineSchema } from './schemas/planSchemas';
+import { injurySchema, settingsSchema, volumeTargetSchema } from './schemas/profileSchemas';
+import { activeWorkoutSchema } from './schemas/workoutSchemas';
+import type { StoredRecord } from './storedRecord';
+
+function defineList<Item>(key: string, itemSchema: z.ZodType<Item>): StoredRecord<readonly Item[]> {
+  return { key, schema: z.array(itemSchema) };
+}
+
+export const settingsRecord: StoredRecord<Settings> = { key: 'settings', schema: settingsSchema };
+export const activeWorkoutRecord: StoredRecord<ActiveWorkout> = {
+  key: 'active-workout',
+  schema: activeWorkoutSchema,
+};
+
+export const customExercisesRecord = defineList('custom-exercises', customExerciseSchema);
+export const exercisePreferencesRecord = defineList('exercise-preferences', exercisePreferenceSchema);
+export const hiitCircuitsRecord = defineList('hiit-circuits', hiitCircuitSchema);
+export const injuriesRecord = defineList('injuries', injurySchema);
+export const programRunsRecord = defineList('program-runs', programRunSchema);
+export const routinesRecord = defineList('routines', routineSchema);
+export const volumeTargetsRecord = defineList('volume-targets', volumeTargetSchema);

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import type { HiitCircuit } from '@/domain/hiitCircuit';
+import { LIMITS } from '@/domain/limits';
+import type { ProgramRun } from '@/domain/programRun';
+import type { Routine } from '@/domain/workoutPlan';
+import { createNumberSchema, idSchema, localDateSchema, repRangeSchema } from './primitives';
+
+const plannedExerciseSchema = z.object({
+  exerciseId: idSchema,
+  setCount: createNumberSchema(LIMITS.setCount),
+  repRange: repRangeSchema.nullable(),
+  supersetId: idSchema.nullable(),
+});
+
+export const routineSchema: z.ZodType<Routine> = z.object({
+  id: idSchema,
+  name: z.string(),
+  exercises: z.array(plannedExerciseSchema),
+});
+
+export const programRunSchema: z.ZodType<ProgramRun> = z.object({
+  id: idSchema,
+  templateId: idSchema,
+  startDate: localDateSchema,
+  currentWeek: z.int().min(1),
+  currentDay: z.int().min(1),
+  status: z.enum(['active', 'completed', 'abandoned']),
+});
+
+export const hiitCircuitSchema: z.ZodType<HiitCircuit> = z.object({
+  id: idSchema,
+  name: z.string(),
+  workSec: createNumberSchema(LIMITS.hiitWorkSec),
+  restSec: createNumberSchema(LIMITS.hiitRestSec),
+  leadInSec: createNumberSchema(LIMITS.hiitLeadInSec),
+  rounds: createNumberSchema(LIMITS.hiitRounds),
+  exerciseIds: z.array(idSchema),
+});

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { LIMITS } from '@/domain/limits';
+import type { NumberRule } from '@/domain/numberInput';
+
+export const idSchema = z.string().min(1);
+export const localDateSchema = z.iso.date();
+export const timestampSchema = z.int();
+
+/** Only an integer rule limits precision: a weight typed in pounds is stored unrounded. */
+export function createNumberSchema(rule: NumberRule): z.ZodNumber {
+  return (rule.decimalCount === 0 ? z.int() : z.number()).min(rule.min).max(rule.max);
+}
+
+const repsSchema = createNumberSchema(LIMITS.reps);
+export const repRangeSchema = z.object({ min: repsSchema, max: repsSchema });

@@ -1,0 +1,116 @@
+import { sumBy } from './collections';
+import type { Exercise, ExerciseLookup } from './exercise';
+import type { NumberRange } from './numberRange';
+import type { ProgramPosition, SetEntry, WorkoutSource } from './workout';
+
+/** An exercise with its targets, as in a generated session, a routine or a program day. */
+export type PlannedExercise = {
+  exerciseId: string;
+  /** The number of working sets. */
+  setCount: number;
+  /** Null for a timed exercise. */
+  repRange: NumberRange | null;
+  supersetId: string | null;
+};
+
+export type WorkoutPlan = {
+  name: string;
+  source: WorkoutSource;
+  exercises: readonly PlannedExercise[];
+  program?: { runId: string; position: ProgramPosition };
+};
+
+export type Routine = { id: string; name: string; exercises: readonly PlannedExercise[] };
+
+export const WARM_UP_MINUTES = 5;
+const DEFAULT_SET_COUNT = 3;
+const DEFAULT_REPS = 8;
+const DEFAULT_DURATION_SEC = 30;
+
+export function getMinutesPerSet(exercise: Exercise): number {
+  return exercise.type === 'compound' ? 3 : 2;
+}
+
+/** Includes the warm-up. */
+export function estimateMinutes(
+  exercises: readonly PlannedExercise[],
+  getExercise: ExerciseLookup,
+): number {
+  const liftingMinutes = sumBy(
+    exercises,
+    ({ exerciseId, setCount }) => setCount * getMinutesPerSet(getExercise(exerciseId)),
+  );
+  return WARM_UP_MINUTES + liftingMinutes;
+}
+
+export function getDefaultRestSec(exercise: Exercise): number {
+  return exercise.type === 'compound' ? 120 : 60;
+}
+
+function getDefaultRepRange(exercise: Exercise): NumberRange | null {
+  if (exercise.measurement === 'duration') {
+    return null;
+  }
+  if (exercise.type === 'isolation') {
+    return { min: 10, max: 15 };
+  }
+  const isHeavyLift = exercise.type === 'compound' && exercise.equipment.includes('barbell');
+  return isHeavyLift ? { min: 5, max: 8 } : { min: 8, max: 12 };
+}
+
+/** Returns `exercise` with the default targets for its type. */
+export function planExercise(exercise: Exercise, setCount = DEFAULT_SET_COUNT): PlannedExercise {
+  return {
+    exerciseId: exercise.id,
+    setCount,
+    repRange: getDefaultRepRange(exercise),
+    supersetId: null,
+  };
+}
+
+export type SetValues = Pick<SetEntry, 'weightKg' | 'reps' | 'durationSec' | 'kind'>;
+
+/** Returns a set that is not done, with the weight, reps, duration and kind of `values`. */
+export function createSet(id: string, values: SetValues): SetEntry {
+  const { weightKg, reps, durationSec, kind } = values;
+  return {
+    id,
+    weightKg,
+    reps,
+    durationSec,
+    kind,
+    technique: null,
+    rpe: null,
+    note: '',
+    done: false,
+    completedAt: null,
+  };
+}
+
+/**
+ * Returns the values for the rows of `planned`: the previous warm-up sets, then `setCount` working
+ * sets that repeat the previous ones in order. The last previous set fills any further rows.
+ */
+export function prefillSets(
+  planned: PlannedExercise,
+  exercise: Exercise,
+  previousSets: readonly SetEntry[],
+): SetValues[] {
+  const isTimed = exercise.measurement === 'duration';
+  const firstTimeValues: SetValues = {
+    kind: 'working',
+    weightKg: 0,
+    reps: isTimed ? 1 : (planned.repRange?.min ?? DEFAULT_REPS),
+    durationSec: isTimed ? DEFAULT_DURATION_SEC : null,
+  };
+  const warmUpSets = previousSets.filter(set => set.kind === 'warmup');
+  // A drop set is lighter by design, so it is no guide for a regular set.
+  const workingSets = previousSets.filter(
+    set => set.kind === 'working' && set.technique !== 'drop' && set.reps > 0,
+  );
+  const workingValues = Array.from(
+    { length: planned.setCount },
+    (_, index) => workingSets[index] ?? workingSets.at(-1) ?? firstTimeValues,
+  );
+  return [...warmUpSets, ...workingValues];
+}

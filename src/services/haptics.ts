@@ -1,0 +1,3 @@
+export type HapticEffect = 'selection' | 'setDone' | 'success' | 'countdown' | 'phaseChange';
+
+export type Haptics = { play: (effect: HapticEffect) => void };

@@ -1,0 +1,7 @@
+/** Synchronous string storage. Each call is atomic; `set` and `remove` throw when they fail. */
+export type KeyValueStore = {
+  getString: (key: string) => string | undefined;
+  set: (key: string, value: string) => void;
+  remove: (key: string) => void;
+  getAllKeys: () => string[];
+};

@@ -1,0 +1,75 @@
+import type { Database } from '@/data/database';
+import { createExerciseCatalog, type ExerciseCatalog } from '@/data/exerciseCatalog';
+import {
+  createHealthSampleRepository,
+  HEALTH_KEY_PREFIX,
+  type HealthSampleRepository,
+} from '@/data/healthSampleRepository';
+import { WORKOUT_KEY_PREFIX } from '@/data/history/historyRecords';
+import { createWorkoutHistory, type WorkoutHistory } from '@/data/history/workoutHistory';
+import {
+  customExercisesRecord,
+  exercisePreferencesRecord,
+  hiitCircuitsRecord,
+  injuriesRecord,
+  programRunsRecord,
+  routinesRecord,
+  settingsRecord,
+  volumeTargetsRecord,
+} from '@/data/recordDefinitions';
+import { INDEX_KEY_PREFIX } from '@/data/storedRecord';
+import type { Exercise } from '@/domain/exercise';
+import type { ExercisePreference } from '@/domain/exercisePreference';
+import type { HiitCircuit } from '@/domain/hiitCircuit';
+import type { Injury } from '@/domain/injury';
+import type { ProgramRun } from '@/domain/programRun';
+import type { Settings } from '@/domain/settings';
+import type { VolumeTarget } from '@/domain/volume';
+import type { Routine } from '@/domain/workoutPlan';
+import { createActiveWorkoutStore, type ActiveWorkoutStore } from './activeWorkoutStore';
+import {
+  createDerivedStore,
+  createRecordStore,
+  createRepositoryStore,
+  type RecordStore,
+  type ValueStore,
+} from './valueStore';
+
+export type Stores = {
+  activeWorkout: ActiveWorkoutStore;
+  catalog: ValueStore<ExerciseCatalog>;
+  customExercises: RecordStore<readonly Exercise[]>;
+  exercisePreferences: RecordStore<readonly ExercisePreference[]>;
+  healthSamples: ValueStore<HealthSampleRepository>;
+  hiitCircuits: RecordStore<readonly HiitCircuit[]>;
+  history: ValueStore<WorkoutHistory>;
+  injuries: RecordStore<readonly Injury[]>;
+  programRuns: RecordStore<readonly ProgramRun[]>;
+  routines: RecordStore<readonly Routine[]>;
+  settings: RecordStore<Settings>;
+  /** Only the targets that the user changed. */
+  volumeTargets: RecordStore<readonly VolumeTarget[]>;
+};
+
+export function createStores(database: Database, defaultSettings: Settings): Stores {
+  const customExercises = createRecordStore(database, customExercisesRecord, []);
+  const catalog = createDerivedStore(customExercises, createExerciseCatalog);
+  const history = createWorkoutHistory(database, exerciseId =>
+    catalog.getValue().getExercise(exerciseId),
+  );
+  const healthSamples = createHealthSampleRepository(database);
+  return {
+    activeWorkout: createActiveWorkoutStore(database),
+    catalog,
+    customExercises,
+    exercisePreferences: createRecordStore(database, exercisePreferencesRecord, []),
+    healthSamples: createRepositoryStore(database, healthSamples, [HEALTH_KEY_PREFIX]),
+    hiitCircuits: createRecordStore(database, hiitCircuitsRecord, []),
+    history: createRepositoryStore(database, history, [WORKOUT_KEY_PREFIX, INDEX_KEY_PREFIX]),
+    injuries: createRecordStore(database, injuriesRecord, []),
+    programRuns: createRecordStore(database, programRunsRecord, []),
+    routines: createRecordStore(database, routinesRecord, []),
+    settings: createRecordStore(database, settingsRecord, defaultSettings),
+    volumeTargets: createRecordStore(database, volumeTargetsRecord, []),
+  };
+}
