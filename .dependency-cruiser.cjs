@@ -13,6 +13,7 @@ const allowedImports = {
 allowedImports.components = [...allowedImports.hooks, 'hooks', 'ui'];
 allowedImports.features = [...allowedImports.components, 'components'];
 allowedImports.screens = [...allowedImports.features, 'features'];
+allowedImports.navigation = [...allowedImports.screens, 'screens'];
 
 const layerRules = Object.entries(allowedImports).map(([layer, allowedLayers]) => ({
   name: `${layer}-imports`,

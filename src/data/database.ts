@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '@/services/keyValueStore';
 import { createAtomicStore } from './atomicStore';
-import { addQuarantine } from './quarantine';
+import { addQuarantine, REPAIR_REQUIRED_KEY } from './quarantine';
 import { parseStoredValue, type StoredRecord } from './storedRecord';
 
 export type Database = {
@@ -13,6 +13,8 @@ export type Database = {
   transact: <Result>(operation: () => Result) => Result;
   /** Scans every key, so it is for rebuilds and exports rather than for screens. */
   listKeys: (prefix: string) => string[];
+  /** True from the moment a value is quarantined until `REPAIR_REQUIRED_KEY` is removed. */
+  isRepairRequired: () => boolean;
   /** Calls `listener` after each commit. */
   subscribe: (listener: (changedKeys: ReadonlySet<string>) => void) => void;
   /** Calls `listener` during the read that quarantines a value, possibly while React renders. */
@@ -117,6 +119,7 @@ export function createDatabase(keyValueStore: KeyValueStore): Database {
     remove: key => stageValue(key, undefined),
     transact,
     listKeys,
+    isRepairRequired: () => store.getString(REPAIR_REQUIRED_KEY) !== undefined,
     subscribe: listener => changeListeners.push(listener),
     subscribeToDamage: listener => damageListeners.push(listener),
   };

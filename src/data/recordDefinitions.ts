@@ -17,8 +17,19 @@ export const activeWorkoutRecord: StoredRecord<ActiveWorkout> = {
   schema: activeWorkoutSchema,
 };
 
+/** How many user records are in quarantine, and how many of them the user has been told about. */
+export type DamageReport = { damagedCount: number; acknowledgedCount: number };
+
+export const damageReportRecord: StoredRecord<DamageReport> = {
+  key: 'damage-report',
+  schema: z.object({ damagedCount: z.int(), acknowledgedCount: z.int() }),
+};
+
 export const customExercisesRecord = defineList('custom-exercises', customExerciseSchema);
-export const exercisePreferencesRecord = defineList('exercise-preferences', exercisePreferenceSchema);
+export const exercisePreferencesRecord = defineList(
+  'exercise-preferences',
+  exercisePreferenceSchema,
+);
 export const hiitCircuitsRecord = defineList('hiit-circuits', hiitCircuitSchema);
 export const injuriesRecord = defineList('injuries', injurySchema);
 export const programRunsRecord = defineList('program-runs', programRunSchema);

@@ -4,8 +4,7 @@ import type { NumberRange } from './numberRange';
 export type NumberRule = NumberRange & { decimalCount: number };
 
 export type NumberInputResult =
-  | { isValid: true; value: number }
-  | { isValid: false; cause: 'range' | 'precision' };
+  { isValid: true; value: number } | { isValid: false; cause: 'range' | 'precision' };
 
 const DECIMAL_PATTERN = /^(\d+[.,]?|\d*[.,](\d+))$/;
 
@@ -26,4 +25,13 @@ export function parseNumberInput(text: string, rule: NumberRule): NumberInputRes
     return { isValid: false, cause: 'precision' };
   }
   return { isValid: true, value };
+}
+
+/** Returns the value of `text`, which a form has validated against `rule`. */
+export function readNumberInput(text: string, rule: NumberRule): number {
+  const result = parseNumberInput(text, rule);
+  if (!result.isValid) {
+    throw new RangeError(`text must be a number in [${rule.min}, ${rule.max}], received "${text}"`);
+  }
+  return result.value;
 }

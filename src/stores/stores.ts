@@ -9,6 +9,7 @@ import { WORKOUT_KEY_PREFIX } from '@/data/history/historyRecords';
 import { createWorkoutHistory, type WorkoutHistory } from '@/data/history/workoutHistory';
 import {
   customExercisesRecord,
+  damageReportRecord,
   exercisePreferencesRecord,
   hiitCircuitsRecord,
   injuriesRecord,
@@ -16,8 +17,10 @@ import {
   routinesRecord,
   settingsRecord,
   volumeTargetsRecord,
+  type DamageReport,
 } from '@/data/recordDefinitions';
 import { INDEX_KEY_PREFIX } from '@/data/storedRecord';
+import type { Timestamp } from '@/domain/calendar';
 import type { Exercise } from '@/domain/exercise';
 import type { ExercisePreference } from '@/domain/exercisePreference';
 import type { HiitCircuit } from '@/domain/hiitCircuit';
@@ -27,6 +30,7 @@ import type { Settings } from '@/domain/settings';
 import type { VolumeTarget } from '@/domain/volume';
 import type { Routine } from '@/domain/workoutPlan';
 import { createActiveWorkoutStore, type ActiveWorkoutStore } from './activeWorkoutStore';
+import { createTimeStore, type TimeStore } from './timeStore';
 import {
   createDerivedStore,
   createRecordStore,
@@ -39,6 +43,7 @@ export type Stores = {
   activeWorkout: ActiveWorkoutStore;
   catalog: ValueStore<ExerciseCatalog>;
   customExercises: RecordStore<readonly Exercise[]>;
+  damageReport: RecordStore<DamageReport>;
   exercisePreferences: RecordStore<readonly ExercisePreference[]>;
   healthSamples: ValueStore<HealthSampleRepository>;
   hiitCircuits: RecordStore<readonly HiitCircuit[]>;
@@ -47,11 +52,16 @@ export type Stores = {
   programRuns: RecordStore<readonly ProgramRun[]>;
   routines: RecordStore<readonly Routine[]>;
   settings: RecordStore<Settings>;
+  time: TimeStore;
   /** Only the targets that the user changed. */
   volumeTargets: RecordStore<readonly VolumeTarget[]>;
 };
 
-export function createStores(database: Database, defaultSettings: Settings): Stores {
+export function createStores(
+  database: Database,
+  defaultSettings: Settings,
+  getTime: () => Timestamp,
+): Stores {
   const customExercises = createRecordStore(database, customExercisesRecord, []);
   const catalog = createDerivedStore(customExercises, createExerciseCatalog);
   const history = createWorkoutHistory(database, exerciseId =>
@@ -62,6 +72,10 @@ export function createStores(database: Database, defaultSettings: Settings): Sto
     activeWorkout: createActiveWorkoutStore(database),
     catalog,
     customExercises,
+    damageReport: createRecordStore(database, damageReportRecord, {
+      damagedCount: 0,
+      acknowledgedCount: 0,
+    }),
     exercisePreferences: createRecordStore(database, exercisePreferencesRecord, []),
     healthSamples: createRepositoryStore(database, healthSamples, [HEALTH_KEY_PREFIX]),
     hiitCircuits: createRecordStore(database, hiitCircuitsRecord, []),
@@ -70,6 +84,7 @@ export function createStores(database: Database, defaultSettings: Settings): Sto
     programRuns: createRecordStore(database, programRunsRecord, []),
     routines: createRecordStore(database, routinesRecord, []),
     settings: createRecordStore(database, settingsRecord, defaultSettings),
+    time: createTimeStore(database, getTime),
     volumeTargets: createRecordStore(database, volumeTargetsRecord, []),
   };
 }

@@ -9,7 +9,7 @@ import { createThemedStyles } from './theme/createThemedStyles';
 import { radius, size, spacing } from './theme/tokens';
 import { Touchable } from './Touchable';
 
-type ListRowProps = {
+export type ListRowProps = {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;

@@ -17,7 +17,10 @@ export type HistoryWriter = {
   rebuildIndexes: () => void;
 };
 
-export function createHistoryWriter(database: Database, getExercise: ExerciseLookup): HistoryWriter {
+export function createHistoryWriter(
+  database: Database,
+  getExercise: ExerciseLookup,
+): HistoryWriter {
   function updateIndexes(change: HistoryChange): void {
     updateDateIndex(database, change);
     updateExerciseIndex(database, change, getExercise);

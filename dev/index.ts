@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/root/createApp';
+import { persistInLocalStorage } from './fakes/fakeKeyValueStore';
+import { createFakeServices } from './fakes/fakeServices';
+import { applyScenarios } from './scenarios/applyScenarios';
+
+const scenarioNames: string | undefined =
+  new URLSearchParams(globalThis.location?.search).get('scenario') ??
+  process.env.EXPO_PUBLIC_SCENARIO;
+const services = createFakeServices();
+
+if (scenarioNames) {
+  applyScenarios(scenarioNames.split(','), services);
+} else if ('localStorage' in globalThis) {
+  persistInLocalStorage(services.keyValueStore);
+}
+
+// Lets browser tests and the console control the fakes.
+Object.assign(globalThis, { fakeServices: services });
+
+registerRootComponent(createApp(services));

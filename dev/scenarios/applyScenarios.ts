@@ -1,0 +1,25 @@
+import type { FakeServices } from '@dev/fakes/fakeServices';
+import { openApplication } from '@/application/openApplication';
+import { addDemoHistory } from './demoHistory';
+import { addKneeInjury } from './kneeInjury';
+import type { Scenario } from './scenario';
+import { addDamagedRecord, markAsNewerFormat } from './storageFaults';
+
+const SCENARIOS: Record<string, Scenario> = {
+  'damaged-record': addDamagedRecord,
+  demo: addDemoHistory,
+  'knee-injury': addKneeInjury,
+  'newer-format': markAsNewerFormat,
+};
+
+export function applyScenarios(names: readonly string[], services: FakeServices): void {
+  const application = openApplication(services);
+  for (const name of names) {
+    const scenario = SCENARIOS[name];
+    if (!scenario) {
+      const knownNames = Object.keys(SCENARIOS).join(', ');
+      throw new RangeError(`scenario must be one of ${knownNames}, received "${name}"`);
+    }
+    scenario(application, services);
+  }
+}

@@ -1,0 +1,91 @@
+import { toLocalDate, type Timestamp } from '@/domain/calendar';
+import { getExercisePreference } from '@/domain/exercisePreference';
+import {
+  toFinishedWorkout,
+  type ActiveWorkout,
+  type FinishedWorkout,
+  type WorkoutExercise,
+} from '@/domain/workout';
+import {
+  createSet,
+  getDefaultRestSec,
+  prefillSets,
+  type PlannedExercise,
+  type WorkoutPlan,
+} from '@/domain/workoutPlan';
+import type { Application } from './application';
+
+/** Returns `planned` with its rows prefilled from the previous performance. */
+export function createWorkoutExercise(
+  { services, stores }: Application,
+  planned: PlannedExercise,
+): WorkoutExercise {
+  const exercise = stores.catalog.getValue().getExercise(planned.exerciseId);
+  const preference = getExercisePreference(stores.exercisePreferences.getValue(), exercise.id);
+  const previousSets = stores.history.getValue().listPreviousSets(exercise.id);
+  return {
+    id: services.createId(),
+    exerciseId: exercise.id,
+    note: '',
+    restSec: preference.restSec ?? getDefaultRestSec(exercise),
+    supersetId: planned.supersetId,
+    repRange: planned.repRange,
+    sets: prefillSets(planned, exercise, previousSets).map(values =>
+      createSet(services.createId(), values),
+    ),
+  };
+}
+
+export function startWorkout(application: Application, plan: WorkoutPlan): ActiveWorkout {
+  const { services, stores } = application;
+  const activeWorkout = stores.activeWorkout.getValue().workout;
+  if (activeWorkout) {
+    throw new Error(`startWorkout requires no active workout, found "${activeWorkout.id}"`);
+  }
+  const startedAt = services.clock.getTime();
+  const workout: ActiveWorkout = {
+    id: services.createId(),
+    name: plan.name,
+    note: '',
+    source: plan.source,
+    status: 'in_progress',
+    startedAt,
+    endedAt: null,
+    localDate: toLocalDate(startedAt),
+    programRunId: plan.program?.runId ?? null,
+    programPosition: plan.program?.position ?? null,
+    exercises: plan.exercises.map(planned => createWorkoutExercise(application, planned)),
+    restTimer: null,
+    editedSetIds: [],
+  };
+  stores.activeWorkout.setWorkout(workout);
+  return workout;
+}
+
+export function addExercisesToActiveWorkout(
+  application: Application,
+  plannedExercises: readonly PlannedExercise[],
+): void {
+  const exercises = plannedExercises.map(planned => createWorkoutExercise(application, planned));
+  application.stores.activeWorkout.updateWorkout(workout => ({
+    ...workout,
+    exercises: [...workout.exercises, ...exercises],
+  }));
+}
+
+/** Moves the active workout to the history. After a `StorageWriteError` it is still active. */
+export function finishWorkout(
+  { services, database, stores }: Application,
+  endedAt: Timestamp = services.clock.getTime(),
+): FinishedWorkout {
+  const activeWorkout = stores.activeWorkout.getValue().workout;
+  if (!activeWorkout) {
+    throw new Error('finishWorkout requires an active workout');
+  }
+  const workout = toFinishedWorkout(activeWorkout, endedAt);
+  database.transact(() => {
+    stores.history.getValue().saveWorkouts([workout]);
+    stores.activeWorkout.removeWorkout();
+  });
+  return workout;
+}

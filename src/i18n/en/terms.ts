@@ -1,0 +1,47 @@
+/** The names of the domain's enumerations, keyed by value. */
+export const terms = {
+  exerciseType: { compound: 'Compound', accessory: 'Accessory', isolation: 'Isolation' },
+  equipment: {
+    bodyweight: 'Bodyweight',
+    dumbbell: 'Dumbbell',
+    barbell: 'Barbell',
+    machine: 'Machine',
+    cable: 'Cable',
+    kettlebell: 'Kettlebell',
+    band: 'Band',
+  },
+  injuryArea: {
+    shoulder: 'Shoulder',
+    elbow: 'Elbow',
+    wrist: 'Wrist',
+    'lower-back': 'Lower back',
+    knee: 'Knee',
+    hip: 'Hip',
+    ankle: 'Ankle',
+    neck: 'Neck',
+  },
+  injurySide: { left: 'Left', right: 'Right', both: 'Both' },
+  injury: { left: 'Left {{area}}', right: 'Right {{area}}' },
+  focus: {
+    'full-body': 'Full body',
+    upper: 'Upper',
+    lower: 'Lower',
+    push: 'Push',
+    pull: 'Pull',
+    legs: 'Legs',
+  },
+  readinessLevel: { high: 'Ready', medium: 'Recovering', low: 'Fatigued' },
+  volumeStatus: { under: 'Under', inRange: 'In range', over: 'Over' },
+  recordKind: {
+    e1rm: 'Estimated 1RM',
+    maxWeight: 'Heaviest',
+    maxReps: 'Most reps',
+    maxDuration: 'Longest',
+  },
+  healthMetric: {
+    bodyweight: 'Bodyweight',
+    sleepHours: 'Sleep',
+    restingHr: 'Resting heart rate',
+    hrv: 'Heart rate variability',
+  },
+} as const;

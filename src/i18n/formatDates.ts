@@ -1,0 +1,58 @@
+import { format } from 'date-fns/format';
+import {
+  countDaysBetween,
+  getYearKey,
+  MINUTE_MS,
+  parseLocalDate,
+  type LocalDate,
+  type Timestamp,
+} from '@/domain/calendar';
+import { i18n } from './i18n';
+
+const DATE_PATTERNS = { short: 'd MMM', medium: 'EEE d MMM', long: 'EEEE d MMMM' } as const;
+
+/** Returns `21 Jan`, `Thu 21 Jan` or `Thursday 21 January`, with the year unless it is today's. */
+export function formatDate(
+  date: LocalDate,
+  today: LocalDate,
+  style: keyof typeof DATE_PATTERNS = 'medium',
+): string {
+  const yearPattern = getYearKey(date) === getYearKey(today) ? '' : ' yyyy';
+  return format(parseLocalDate(date), DATE_PATTERNS[style] + yearPattern);
+}
+
+/** Returns `Today`, `Yesterday` or the date. */
+export function formatRelativeDate(date: LocalDate, today: LocalDate): string {
+  switch (countDaysBetween(date, today)) {
+    case 0:
+      return i18n.t('common.today');
+    case 1:
+      return i18n.t('common.yesterday');
+    default:
+      return formatDate(date, today);
+  }
+}
+
+/** Follows the phone's locale. No formatter is cached, because it would keep an old time zone. */
+export function formatTimeOfDay(time: Timestamp): string {
+  return new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' }).format(time);
+}
+
+/** Returns `54 min` or `3 h 47 min`. */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.round(durationMs / MINUTE_MS);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return hours > 0
+    ? i18n.t('common.hoursAndMinutes', { hours, minutes })
+    : i18n.t('common.minutes', { minutes });
+}
+
+/** Returns `1:24` or `1:02:05`. */
+export function formatClock(totalSeconds: number): string {
+  const padDigits = (value: number) => String(value).padStart(2, '0');
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = padDigits(Math.floor(totalSeconds) % 60);
+  return hours > 0 ? `${hours}:${padDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
+}

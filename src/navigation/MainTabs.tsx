@@ -1,0 +1,27 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { LogScreen } from '@/screens/log/LogScreen';
+import { MapScreen } from '@/screens/map/MapScreen';
+import { MeScreen } from '@/screens/me/MeScreen';
+import { ProgressScreen } from '@/screens/progress/ProgressScreen';
+import { TrainScreen } from '@/screens/train/TrainScreen';
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
+}
+
+export function MainTabs(): ReactElement {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Train" component={TrainScreen} />
+      <Tab.Screen name="Log" component={LogScreen} />
+      <Tab.Screen name="Progress" component={ProgressScreen} />
+      <Tab.Screen name="Me" component={MeScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,32 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { MainTabs } from './MainTabs';
+import type { StackRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function RootNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+      <Stack.Screen name="Tabs" component={MainTabs} />
+
+      {/* Map */}
+
+      {/* Library */}
+
+      {/* Session builder and routines */}
+
+      {/* Programs and HIIT */}
+
+      {/* Runner */}
+
+      {/* Log */}
+
+      {/* Progress */}
+
+      {/* Me */}
+
+      {/* Import and restore */}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,50 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { Focus } from '@/domain/focus';
+import type { MuscleId } from '@/domain/muscle';
+import type { WorkoutPlan } from '@/domain/workoutPlan';
+
+export type TabRoutes = {
+  Map: undefined;
+  Train: undefined;
+  Log: undefined;
+  Progress: undefined;
+  Me: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  // Map
+  Muscle: { muscleId: MuscleId };
+
+  // Library
+  Library: { muscleId?: MuscleId } | undefined;
+  ExerciseDetail: { exerciseId: string };
+  ExerciseHistory: { exerciseId: string };
+
+  // Session builder and routines
+  SessionBuilder: { focus?: Focus } | undefined;
+
+  // Programs and HIIT
+
+  // Runner
+  Runner: undefined;
+  WorkoutConflict: { plan: WorkoutPlan };
+
+  // Log
+  WorkoutSummary: { workoutId: string };
+  WorkoutDetail: { workoutId: string };
+
+  // Progress
+
+  // Me
+
+  // Import and restore
+};
+
+export type AppNavigation = NativeStackNavigationProp<StackRoutes>;
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

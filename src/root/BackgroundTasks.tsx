@@ -1,0 +1,7 @@
+import { useTimeRefresh } from './useTimeRefresh';
+
+/** Runs the work that lasts as long as the app and belongs to no screen. */
+export function BackgroundTasks(): null {
+  useTimeRefresh();
+  return null;
+}

@@ -1,0 +1,18 @@
+import { createMMKV } from 'react-native-mmkv';
+import type { KeyValueStore } from '@/services/keyValueStore';
+
+export function createMmkvStore(): KeyValueStore {
+  // With the default strategy, one damaged byte silently empties the store.
+  const mmkv = createMMKV({ id: 'sinew', recoveryStrategy: 'recover-on-error' });
+  return {
+    getString: key => mmkv.getString(key),
+    set: (key, value) => mmkv.set(key, value),
+    remove(key) {
+      // MMKV returns false both for an absent key and for a failed write.
+      if (!mmkv.remove(key) && mmkv.contains(key)) {
+        throw new Error(`MMKV failed to remove key "${key}"`);
+      }
+    },
+    getAllKeys: () => mmkv.getAllKeys(),
+  };
+}

@@ -1,0 +1,22 @@
+import { getRandomValues } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { v4 as createUuid } from 'uuid';
+import { systemClock } from '@/services/clock';
+import type { Services } from '@/services/services';
+import { createMmkvStore } from './mmkvStore';
+import { nativeHaptics } from './nativeHaptics';
+import { nativeKeepAwake } from './nativeKeepAwake';
+
+const UUID_BYTE_COUNT = 16;
+
+export function createNativeServices(): Services {
+  return {
+    clock: systemClock,
+    // Hermes has no global crypto, so uuid needs its random bytes passed in.
+    createId: () => createUuid({ random: getRandomValues(new Uint8Array(UUID_BYTE_COUNT)) }),
+    getRegionalUnit: () => (getLocales()[0].measurementSystem === 'us' ? 'lb' : 'kg'),
+    haptics: nativeHaptics,
+    keepAwake: nativeKeepAwake,
+    keyValueStore: createMmkvStore(),
+  };
+}
