@@ -44,7 +44,7 @@ module.exports = {
       name: 'no-react-below-hooks',
       severity: 'error',
       from: { path: '^src/(domain|content|data|stores|application)/' },
-      to: { path: 'node_modules/(react|react-native|expo)(-[^/]+)?/' },
+      to: { path: 'node_modules/@?(react|expo)' },
     },
     {
       name: 'no-imports-between-features',

@@ -23,7 +23,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      executablePath: (process.env.CHROMIUM_PATH as string | undefined) ?? findChromium(),
       // Software WebGL, for machines with no GPU.
       args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
     },

@@ -4,9 +4,9 @@ import { persistInLocalStorage } from './fakes/fakeKeyValueStore';
 import { createFakeServices } from './fakes/fakeServices';
 import { applyScenarios } from './scenarios/applyScenarios';
 
-const scenarioNames: string | undefined =
+const scenarioNames =
   new URLSearchParams(globalThis.location?.search).get('scenario') ??
-  process.env.EXPO_PUBLIC_SCENARIO;
+  (process.env.EXPO_PUBLIC_SCENARIO as string | undefined);
 const services = createFakeServices();
 
 if (scenarioNames) {
