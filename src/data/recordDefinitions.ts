@@ -1,8 +1,14 @@
 import { z } from 'zod';
+import type { BuilderInputs } from '@/domain/session-builder/builderInputs';
 import type { Settings } from '@/domain/settings';
 import type { ActiveWorkout } from '@/domain/workout';
 import { customExerciseSchema, exercisePreferenceSchema } from './schemas/exerciseSchemas';
-import { hiitCircuitSchema, programRunSchema, routineSchema } from './schemas/planSchemas';
+import {
+  builderInputsSchema,
+  hiitCircuitSchema,
+  programRunSchema,
+  routineSchema,
+} from './schemas/planSchemas';
 import { injurySchema, settingsSchema, volumeTargetSchema } from './schemas/profileSchemas';
 import { activeWorkoutSchema } from './schemas/workoutSchemas';
 import type { StoredRecord } from './storedRecord';
@@ -15,6 +21,10 @@ export const settingsRecord: StoredRecord<Settings> = { key: 'settings', schema:
 export const activeWorkoutRecord: StoredRecord<ActiveWorkout> = {
   key: 'active-workout',
   schema: activeWorkoutSchema,
+};
+export const builderInputsRecord: StoredRecord<BuilderInputs> = {
+  key: 'builder-inputs',
+  schema: builderInputsSchema,
 };
 
 /** How many user records are in quarantine, and how many of them the user has been told about. */

@@ -1,7 +1,8 @@
 import { sumBy } from './collections';
 import type { Exercise, ExerciseLookup } from './exercise';
-import type { NumberRange } from './numberRange';
-import type { ProgramPosition, SetEntry, WorkoutSource } from './workout';
+import { LIMITS } from './limits';
+import { clamp, type NumberRange } from './numberRange';
+import type { ProgramPosition, SetEntry, Workout, WorkoutSource } from './workout';
 
 /** An exercise with its targets, as in a generated session, a routine or a program day. */
 export type PlannedExercise = {
@@ -20,7 +21,8 @@ export type WorkoutPlan = {
   program?: { runId: string; position: ProgramPosition };
 };
 
-export type Routine = { id: string; name: string; exercises: readonly PlannedExercise[] };
+export type RoutineDraft = { name: string; exercises: readonly PlannedExercise[] };
+export type Routine = RoutineDraft & { id: string };
 
 export const WARM_UP_MINUTES = 5;
 const DEFAULT_SET_COUNT = 3;
@@ -66,6 +68,15 @@ export function planExercise(exercise: Exercise, setCount = DEFAULT_SET_COUNT): 
     repRange: getDefaultRepRange(exercise),
     supersetId: null,
   };
+}
+
+/** Returns the exercises of `workout` as a plan. Warm-up sets and drop sets are not counted. */
+export function toPlannedExercises(workout: Workout): PlannedExercise[] {
+  return workout.exercises.map(({ exerciseId, sets, repRange, supersetId }) => {
+    const workingSets = sets.filter(set => set.kind === 'working' && set.technique !== 'drop');
+    const setCount = clamp(workingSets.length, LIMITS.setCount);
+    return { exerciseId, setCount, repRange, supersetId };
+  });
 }
 
 export type SetValues = Pick<SetEntry, 'weightKg' | 'reps' | 'durationSec' | 'kind'>;

@@ -5,7 +5,8 @@ import type {
 } from '@react-navigation/native-stack';
 import type { Focus } from '@/domain/focus';
 import type { MuscleId } from '@/domain/muscle';
-import type { WorkoutPlan } from '@/domain/workoutPlan';
+import type { BuilderInputs } from '@/domain/session-builder/builderInputs';
+import type { RoutineDraft, WorkoutPlan } from '@/domain/workoutPlan';
 
 export type TabRoutes = {
   Map: undefined;
@@ -28,6 +29,9 @@ export type StackRoutes = {
 
   // Session builder and routines
   SessionBuilder: { focus?: Focus } | undefined;
+  GeneratedSession: { inputs: BuilderInputs };
+  VolumeGapSession: undefined;
+  RoutineEditor: { routineId: string } | { draft: RoutineDraft };
 
   // Programs and HIIT
 

@@ -8,6 +8,7 @@ import {
 import { WORKOUT_KEY_PREFIX } from '@/data/history/historyRecords';
 import { createWorkoutHistory, type WorkoutHistory } from '@/data/history/workoutHistory';
 import {
+  builderInputsRecord,
   customExercisesRecord,
   damageReportRecord,
   exercisePreferencesRecord,
@@ -26,6 +27,7 @@ import type { ExercisePreference } from '@/domain/exercisePreference';
 import type { HiitCircuit } from '@/domain/hiitCircuit';
 import type { Injury } from '@/domain/injury';
 import type { ProgramRun } from '@/domain/programRun';
+import { DEFAULT_BUILDER_INPUTS, type BuilderInputs } from '@/domain/session-builder/builderInputs';
 import type { Settings } from '@/domain/settings';
 import type { VolumeTarget } from '@/domain/volume';
 import type { Routine } from '@/domain/workoutPlan';
@@ -41,6 +43,8 @@ import {
 
 export type Stores = {
   activeWorkout: ActiveWorkoutStore;
+  /** The inputs of the last generated session. */
+  builderInputs: RecordStore<BuilderInputs>;
   catalog: ValueStore<ExerciseCatalog>;
   customExercises: RecordStore<readonly Exercise[]>;
   damageReport: RecordStore<DamageReport>;
@@ -70,6 +74,7 @@ export function createStores(
   const healthSamples = createHealthSampleRepository(database);
   return {
     activeWorkout: createActiveWorkoutStore(database),
+    builderInputs: createRecordStore(database, builderInputsRecord, DEFAULT_BUILDER_INPUTS),
     catalog,
     customExercises,
     damageReport: createRecordStore(database, damageReportRecord, {

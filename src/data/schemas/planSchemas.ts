@@ -1,7 +1,11 @@
 import { z } from 'zod';
+import { EQUIPMENT } from '@/domain/exercise';
+import { BROAD_FOCUSES } from '@/domain/focus';
 import type { HiitCircuit } from '@/domain/hiitCircuit';
 import { LIMITS } from '@/domain/limits';
+import { MUSCLE_IDS } from '@/domain/muscle';
 import type { ProgramRun } from '@/domain/programRun';
+import type { BuilderInputs } from '@/domain/session-builder/builderInputs';
 import type { Routine } from '@/domain/workoutPlan';
 import { createNumberSchema, idSchema, localDateSchema, repRangeSchema } from './primitives';
 
@@ -16,6 +20,12 @@ export const routineSchema: z.ZodType<Routine> = z.object({
   id: idSchema,
   name: z.string(),
   exercises: z.array(plannedExerciseSchema),
+});
+
+export const builderInputsSchema: z.ZodType<BuilderInputs> = z.object({
+  minutes: createNumberSchema(LIMITS.sessionMinutes),
+  focus: z.enum([...BROAD_FOCUSES, ...MUSCLE_IDS]),
+  equipment: z.array(z.enum(EQUIPMENT)),
 });
 
 export const programRunSchema: z.ZodType<ProgramRun> = z.object({

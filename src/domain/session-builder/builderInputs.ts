@@ -1,0 +1,17 @@
+import { EQUIPMENT, type Equipment } from '../exercise';
+import type { Focus } from '../focus';
+
+export type BuilderInputs = {
+  /** The ceiling for the session, warm-up included. */
+  minutes: number;
+  focus: Focus;
+  equipment: readonly Equipment[];
+};
+
+export const SESSION_MINUTES_STEP = 5;
+
+export const DEFAULT_BUILDER_INPUTS: BuilderInputs = {
+  minutes: 45,
+  focus: 'full-body',
+  equipment: EQUIPMENT,
+};

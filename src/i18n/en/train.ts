@@ -1,0 +1,3 @@
+export const train = {
+  closeWeek: { title: 'Close my week' },
+} as const;
