@@ -1,10 +1,13 @@
 import { common, failure, tabs, validation } from './en/common';
+import { injuries, me } from './en/me';
 import { terms } from './en/terms';
 import { train } from './en/train';
 
 export const englishStrings = {
   common,
   failure,
+  injuries,
+  me,
   tabs,
   terms,
   train,

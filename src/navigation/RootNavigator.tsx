@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { InjuryEditorScreen } from '@/screens/me/injuries/InjuryEditorScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -25,6 +26,9 @@ export function RootNavigator(): ReactElement {
       {/* Progress */}
 
       {/* Me */}
+      <Stack.Group screenOptions={{ presentation: 'modal', animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="InjuryEditor" component={InjuryEditorScreen} />
+      </Stack.Group>
 
       {/* Import and restore */}
     </Stack.Navigator>

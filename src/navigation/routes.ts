@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { Focus } from '@/domain/focus';
+import type { Injury } from '@/domain/injury';
 import type { MuscleId } from '@/domain/muscle';
 import type { BuilderInputs } from '@/domain/session-builder/builderInputs';
 import type { RoutineDraft, WorkoutPlan } from '@/domain/workoutPlan';
@@ -46,6 +47,7 @@ export type StackRoutes = {
   // Progress
 
   // Me
+  InjuryEditor: { injury: Injury } | undefined;
 
   // Import and restore
 };

@@ -1,0 +1,42 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
+
+type DiscardPrompt = {
+  /** Render it in the screen. */
+  discardDialog: ReactElement;
+  /** Goes back without the question, after a save or a deletion. */
+  leaveScreen: () => void;
+};
+
+/** Asks before a close button, a swipe or Android's back button drops unsaved changes. */
+export function useDiscardPrompt(hasChanges: boolean): DiscardPrompt {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isLeavingRef = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isLeavingRef.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  return {
+    discardDialog: (
+      <ConfirmDialog
+        visible={blockedAction !== undefined}
+        title={t('common.discardTitle')}
+        confirmLabel={t('common.discard')}
+        cancelLabel={t('common.keepEditing')}
+        onClose={() => setBlockedAction(undefined)}
+        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      />
+    ),
+    leaveScreen() {
+      isLeavingRef.current = true;
+      navigation.goBack();
+    },
+  };
+}

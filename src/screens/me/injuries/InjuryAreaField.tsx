@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { INJURY_AREAS, type InjuryArea } from '@/domain/injury';
+import { Chip } from '@/ui/Chip';
+import { Row } from '@/ui/layout/Row';
+import { SectionHeader } from '@/ui/SectionHeader';
+
+type InjuryAreaFieldProps = { value: InjuryArea | null; onChange: (area: InjuryArea) => void };
+
+export function InjuryAreaField({ value, onChange }: InjuryAreaFieldProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader variant="label" title={t('injuries.area')} />
+      <Row wrap role="radiogroup" aria-label={t('injuries.area')} style={styles.chips}>
+        {INJURY_AREAS.map(area => (
+          <Chip
+            key={area}
+            role="radio"
+            label={t(`terms.injuryArea.${area}`)}
+            selected={area === value}
+            onPress={() => onChange(area)}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDiscardPrompt } from '@/components/useDiscardPrompt';
+import { INJURY_SIDES, type Injury, type InjuryArea } from '@/domain/injury';
+import { useApplication } from '@/hooks/useApplication';
+import { useStoreValue } from '@/hooks/useStoreValue';
+import { useToday } from '@/hooks/useToday';
+import type { ScreenProps } from '@/navigation/routes';
+import { PastDateField } from '@/screens/me/PastDateField';
+import { Banner } from '@/ui/Banner';
+import type { ButtonProps } from '@/ui/Button';
+import { TextField } from '@/ui/inputs/TextField';
+import { ButtonRow } from '@/ui/layout/ButtonRow';
+import { ModalScreen } from '@/ui/layout/ModalScreen';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { Text } from '@/ui/Text';
+import { InjuryAreaField } from './InjuryAreaField';
+import { useInjuryActions } from './useInjuryActions';
+
+type InjuryForm = Omit<Injury, 'id' | 'area'> & { area: InjuryArea | null };
+
+const MAX_NOTE_LENGTH = 500;
+
+export function InjuryEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'InjuryEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { createId } = useApplication().services;
+  const { saveInjury, deleteInjury } = useInjuryActions();
+  const { exercises } = useStoreValue('catalog');
+  const today = useToday();
+  const injury = route.params?.injury;
+  const { control, formState, getValues } = useForm<InjuryForm>({
+    defaultValues: injury ?? {
+      area: null,
+      side: 'both',
+      note: '',
+      startDate: today,
+      status: 'active',
+    },
+  });
+  const area = useController({ control, name: 'area' }).field;
+  const side = useController({ control, name: 'side' }).field;
+  const startDate = useController({ control, name: 'startDate' }).field;
+  const note = useController({ control, name: 'note' }).field;
+  const { discardDialog, leaveScreen } = useDiscardPrompt(formState.isDirty);
+  const cautionCount = exercises.filter(({ injuryTags }) =>
+    injuryTags.some(tag => tag === area.value),
+  ).length;
+
+  function handleSave() {
+    if (!area.value) return;
+    const id = injury?.id ?? createId();
+    if (saveInjury({ ...getValues(), id, area: area.value, note: note.value.trim() }))
+      leaveScreen();
+  }
+
+  const buttons: ButtonProps[] = [
+    { label: t('common.save'), disabled: !area.value, onPress: handleSave },
+  ];
+  if (injury) {
+    const handleDelete = () => deleteInjury(injury) && leaveScreen();
+    buttons.unshift({ label: t('common.delete'), variant: 'secondary', onPress: handleDelete });
+  }
+
+  return (
+    <ModalScreen
+      title={t(injury ? 'injuries.edit' : 'injuries.add')}
+      closeLabel={t('common.close')}
+      onClose={() => navigation.goBack()}
+      footer={<ButtonRow buttons={buttons} />}
+    >
+      <InjuryAreaField value={area.value} onChange={area.onChange} />
+      {cautionCount > 0 && injury?.status !== 'resolved' && (
+        <Text variant="caption" color="textSecondary">
+          {t('injuries.effect', { count: cautionCount })}
+        </Text>
+      )}
+      <SectionHeader variant="label" title={t('injuries.side')} />
+      <SegmentedControl
+        label={t('injuries.side')}
+        options={INJURY_SIDES.map(value => ({ value, label: t(`terms.injurySide.${value}`) }))}
+        value={side.value}
+        onChange={side.onChange}
+      />
+      <PastDateField
+        label={t('injuries.startDate')}
+        value={startDate.value}
+        onChange={startDate.onChange}
+      />
+      <TextField
+        multiline
+        label={t('injuries.note')}
+        placeholder={t('injuries.notePlaceholder')}
+        maxLength={MAX_NOTE_LENGTH}
+        value={note.value}
+        onChangeText={note.onChange}
+      />
+      <Banner
+        variant="info"
+        title={t('injuries.disclaimerTitle')}
+        message={t('injuries.disclaimer')}
+      />
+      {discardDialog}
+    </ModalScreen>
+  );
+}
