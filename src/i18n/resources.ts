@@ -1,5 +1,6 @@
 import { common, failure, tabs, validation } from './en/common';
 import { injuries, me } from './en/me';
+import { library } from './en/library';
 import { terms } from './en/terms';
 import { train } from './en/train';
 
@@ -8,6 +9,7 @@ export const englishStrings = {
   failure,
   injuries,
   me,
+  library,
   tabs,
   terms,
   train,
