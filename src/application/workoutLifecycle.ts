@@ -14,6 +14,7 @@ import {
   type WorkoutPlan,
 } from '@/domain/workoutPlan';
 import type { Application } from './application';
+import { advanceRunOfWorkout } from './programRuns';
 
 /** Returns `planned` with its rows prefilled from the previous performance. */
 export function createWorkoutExercise(
@@ -85,6 +86,7 @@ export function finishWorkout(
   const workout = toFinishedWorkout(activeWorkout, endedAt);
   database.transact(() => {
     stores.history.getValue().saveWorkouts([workout]);
+    advanceRunOfWorkout(stores, workout);
     stores.activeWorkout.removeWorkout();
   });
   return workout;

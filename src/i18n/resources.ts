@@ -1,6 +1,7 @@
 import { common, failure, tabs, validation } from './en/common';
 import { injuries, me } from './en/me';
 import { library } from './en/library';
+import { programs } from './en/programs';
 import { terms } from './en/terms';
 import { train } from './en/train';
 
@@ -10,6 +11,7 @@ export const englishStrings = {
   injuries,
   me,
   library,
+  programs,
   tabs,
   terms,
   train,

@@ -35,6 +35,9 @@ export type StackRoutes = {
   RoutineEditor: { routineId: string } | { draft: RoutineDraft };
 
   // Programs and HIIT
+  Programs: undefined;
+  ProgramDetail: { templateId: string };
+  HiitCircuits: undefined;
 
   // Runner
   Runner: undefined;

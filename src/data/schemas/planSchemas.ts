@@ -32,9 +32,11 @@ export const programRunSchema: z.ZodType<ProgramRun> = z.object({
   id: idSchema,
   templateId: idSchema,
   startDate: localDateSchema,
+  endDate: localDateSchema.nullable(),
   currentWeek: z.int().min(1),
   currentDay: z.int().min(1),
   status: z.enum(['active', 'completed', 'abandoned']),
+  exerciseSwaps: z.record(idSchema, idSchema),
 });
 
 export const hiitCircuitSchema: z.ZodType<HiitCircuit> = z.object({

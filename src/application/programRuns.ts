@@ -1,0 +1,70 @@
+import { getProgramTemplate } from '@/content/programs/programTemplates';
+import { toLocalDate, type LocalDate } from '@/domain/calendar';
+import { upsertById } from '@/domain/collections';
+import { comparePositions } from '@/domain/program';
+import {
+  abandonActiveRun,
+  advanceRun,
+  findActiveRun,
+  getRunPosition,
+  type ProgramRun,
+} from '@/domain/programRun';
+import type { FinishedWorkout } from '@/domain/workout';
+import type { Stores } from '@/stores/stores';
+import type { Application } from './application';
+
+function getToday({ services }: Application): LocalDate {
+  return toLocalDate(services.clock.getTime());
+}
+
+export function saveRun(stores: Stores, run: ProgramRun): void {
+  stores.programRuns.updateValue(runs => upsertById(runs, run));
+}
+
+/** Abandons the active run, if any, in the same write. */
+export function startProgram(
+  application: Application,
+  options: Pick<ProgramRun, 'templateId' | 'startDate' | 'exerciseSwaps'>,
+): ProgramRun {
+  const run: ProgramRun = {
+    ...options,
+    id: application.services.createId(),
+    endDate: null,
+    currentWeek: 1,
+    currentDay: 1,
+    status: 'active',
+  };
+  application.stores.programRuns.updateValue(runs => [
+    ...abandonActiveRun(runs, getToday(application)),
+    run,
+  ]);
+  return run;
+}
+
+export function leaveProgram(application: Application): void {
+  application.stores.programRuns.updateValue(runs => abandonActiveRun(runs, getToday(application)));
+}
+
+/** Returns a function that undoes the skip, unless a run has changed since. */
+export function skipProgramDay(application: Application, run: ProgramRun): () => void {
+  const { stores } = application;
+  saveRun(stores, advanceRun(run, getProgramTemplate(run.templateId), getToday(application)));
+  const textAfterSkip = JSON.stringify(stores.programRuns.getValue());
+  return () => {
+    if (JSON.stringify(stores.programRuns.getValue()) === textAfterSkip) {
+      saveRun(stores, run);
+    }
+  };
+}
+
+/** Does nothing unless `workout` is the current day of the active run, so a repeat never advances. */
+export function advanceRunOfWorkout(stores: Stores, workout: FinishedWorkout): void {
+  const run = findActiveRun(stores.programRuns.getValue());
+  if (
+    run?.id === workout.programRunId &&
+    workout.programPosition &&
+    comparePositions(workout.programPosition, getRunPosition(run)) === 0
+  ) {
+    saveRun(stores, advanceRun(run, getProgramTemplate(run.templateId), workout.localDate));
+  }
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { skipProgramDay } from '@/application/programRuns';
+import { useSave } from '@/components/useSave';
+import { comparePositions } from '@/domain/program';
+import { getRunPosition, planProgramDay } from '@/domain/programRun';
+import type { ProgramPosition } from '@/domain/workout';
+import { useApplication } from '@/hooks/useApplication';
+import { useStoreSelector } from '@/hooks/useStoreValue';
+import type { TodayProgramDay } from '@/hooks/useTodayProgramDay';
+import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
+import { useToast } from '@/ui/overlays/useToast';
+
+type ProgramActions = {
+  /** Starts the current day, or resumes it when it is the workout in progress. */
+  startAction: { label: string; onPress: () => void };
+  skipDay: () => void;
+  repeatDay: (position: ProgramPosition) => void;
+};
+
+export function useProgramActions(programDay: TodayProgramDay): ProgramActions {
+  const { run, template, day, plan, hasStarted } = programDay;
+  const { t } = useTranslation();
+  const application = useApplication();
+  const { launchWorkout, openRunner } = useWorkoutLauncher();
+  const { showToast } = useToast();
+  const save = useSave();
+  const isInProgress = useStoreSelector(
+    'activeWorkout',
+    ({ workout }) =>
+      workout?.programRunId === run.id &&
+      workout.programPosition !== null &&
+      comparePositions(workout.programPosition, getRunPosition(run)) === 0,
+  );
+
+  function skipDay(): void {
+    save(() => {
+      const undoSkip = skipProgramDay(application, run);
+      showToast({
+        message: t('programs.skipped', { name: day.name }),
+        actionLabel: t('common.undo'),
+        onAction: () => save(undoSkip),
+      });
+    });
+  }
+
+  const startLabel = t(hasStarted ? 'programs.startDay' : 'programs.startEarly');
+  return {
+    startAction: isInProgress
+      ? { label: t('programs.resumeDay'), onPress: openRunner }
+      : { label: startLabel, onPress: () => launchWorkout(plan) },
+    skipDay,
+    repeatDay: position => launchWorkout(planProgramDay(run, template, position)),
+  };
+}

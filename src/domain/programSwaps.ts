@@ -1,0 +1,41 @@
+import type { ExerciseLookup } from './exercise';
+import type { ExerciseSwaps, ProgramTemplate } from './program';
+import { planExercise, type PlannedExercise } from './workoutPlan';
+
+/** Returns `template` with each swapped exercise replaced in every week, at the same index. */
+export function applyExerciseSwaps(
+  template: ProgramTemplate,
+  swaps: ExerciseSwaps,
+  getExercise: ExerciseLookup,
+): ProgramTemplate {
+  function applySwap(planned: PlannedExercise): PlannedExercise {
+    const exerciseId = swaps[planned.exerciseId];
+    if (exerciseId === undefined) {
+      return planned;
+    }
+    const replacement = planExercise(getExercise(exerciseId), planned.setCount);
+    // A timed exercise has no rep range to keep or to receive.
+    return {
+      ...replacement,
+      repRange: replacement.repRange && (planned.repRange ?? replacement.repRange),
+    };
+  }
+
+  return {
+    ...template,
+    weeks: template.weeks.map(week => ({
+      ...week,
+      days: week.days.map(day => ({ ...day, exercises: day.exercises.map(applySwap) })),
+    })),
+  };
+}
+
+/** Swapping an exercise for itself removes its swap. */
+export function setExerciseSwap(
+  swaps: ExerciseSwaps,
+  templateExerciseId: string,
+  replacementId: string,
+): ExerciseSwaps {
+  const entries = Object.entries({ ...swaps, [templateExerciseId]: replacementId });
+  return Object.fromEntries(entries.filter(([fromId, toId]) => fromId !== toId));
+}
