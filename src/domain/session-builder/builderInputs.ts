@@ -1,5 +1,5 @@
-import { EQUIPMENT, type Equipment } from '../exercise';
-import type { Focus } from '../focus';
+import { EQUIPMENT, type Equipment } from '@/domain/exercise';
+import type { Focus } from '@/domain/focus';
 
 export type BuilderInputs = {
   /** The ceiling for the session, warm-up included. */
