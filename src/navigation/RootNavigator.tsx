@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { WorkoutDetailScreen } from '@/screens/log/WorkoutDetailScreen';
+import { WorkoutSummaryScreen } from '@/screens/log/WorkoutSummaryScreen';
 import { InjuryEditorScreen } from '@/screens/me/injuries/InjuryEditorScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
@@ -22,6 +24,12 @@ export function RootNavigator(): ReactElement {
       {/* Runner */}
 
       {/* Log */}
+      <Stack.Screen
+        name="WorkoutSummary"
+        component={WorkoutSummaryScreen}
+        options={{ animation: 'fade' }}
+      />
+      <Stack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} />
 
       {/* Progress */}
 

@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { LocalDate } from '@/domain/calendar';
 import type { Focus } from '@/domain/focus';
 import type { Injury } from '@/domain/injury';
 import type { MuscleId } from '@/domain/muscle';
@@ -12,7 +13,8 @@ import type { RoutineDraft, WorkoutPlan } from '@/domain/workoutPlan';
 export type TabRoutes = {
   Map: undefined;
   Train: undefined;
-  Log: undefined;
+  /** The Log starts at the week of `date`, or with `isDayFiltered` lists that date alone. */
+  Log: { date?: LocalDate; isDayFiltered?: boolean } | undefined;
   Progress: undefined;
   Me: undefined;
 };

@@ -1,0 +1,112 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSave } from '@/components/useSave';
+import { toPlannedExercises } from '@/domain/workoutPlan';
+import { useStoreValue } from '@/hooks/useStoreValue';
+import { useToday } from '@/hooks/useToday';
+import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
+import { formatRelativeDate, formatTimeOfDay } from '@/i18n/formatDates';
+import type { ScreenProps } from '@/navigation/routes';
+import { IconButton } from '@/ui/IconButton';
+import { ButtonRow } from '@/ui/layout/ButtonRow';
+import { DetailScreen } from '@/ui/layout/DetailScreen';
+import { ActionSheet } from '@/ui/overlays/ActionSheet';
+import { useToast } from '@/ui/overlays/useToast';
+import { FiguresCard } from './components/FiguresCard';
+import { LoggedExerciseCard } from './components/LoggedExerciseCard';
+import { MissingWorkoutScreen } from './components/MissingWorkoutScreen';
+import { MusclesWorkedCard } from './components/MusclesWorkedCard';
+import { NoteCard } from './components/NoteCard';
+import { useWorkoutReport, type WorkoutReport } from './useWorkoutReport';
+
+export function WorkoutDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'WorkoutDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const history = useStoreValue('history');
+  const save = useSave();
+  const { showToast } = useToast();
+  const { launchWorkout } = useWorkoutLauncher();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  // Keeps the content of a deleted workout on screen during the closing transition.
+  const [deletedReport, setDeletedReport] = useState<WorkoutReport>();
+  const report = useWorkoutReport(route.params.workoutId) ?? deletedReport;
+  if (!report) {
+    return <MissingWorkoutScreen />;
+  }
+  const { workout, totals, records, muscles } = report;
+  const supersetIds = [...new Set(workout.exercises.flatMap(({ supersetId }) => supersetId ?? []))];
+  const plan = { name: workout.name, exercises: toPlannedExercises(workout) };
+  const timeRange = `${formatTimeOfDay(workout.startedAt)} – ${formatTimeOfDay(workout.endedAt)}`;
+
+  function deleteWorkout(): void {
+    if (save(() => history.removeWorkouts([workout.id]))) {
+      setDeletedReport(report);
+      navigation.goBack();
+      showToast({
+        message: t('log.detail.deleted'),
+        actionLabel: t('common.undo'),
+        onAction: () => save(() => history.saveWorkouts([workout])),
+      });
+    }
+  }
+
+  return (
+    <DetailScreen
+      title={workout.name}
+      caption={`${formatRelativeDate(workout.localDate, today)}, ${timeRange}`}
+      backLabel={t('common.back')}
+      onBack={() => navigation.goBack()}
+      actions={
+        <IconButton
+          icon={Ellipsis}
+          label={t('log.detail.options')}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      }
+      footer={
+        <ButtonRow
+          buttons={[
+            {
+              label: t('log.detail.repeat'),
+              icon: Repeat,
+              onPress: () => launchWorkout({ ...plan, source: 'free' }),
+            },
+          ]}
+        />
+      }
+    >
+      <FiguresCard totals={totals} />
+      <NoteCard note={workout.note} />
+      {workout.exercises.map(workoutExercise => (
+        <LoggedExerciseCard
+          key={workoutExercise.id}
+          workoutExercise={workoutExercise}
+          supersetNumber={supersetIds.findIndex(id => id === workoutExercise.supersetId) + 1}
+          records={records}
+        />
+      ))}
+      <MusclesWorkedCard muscles={muscles} isIntervalWorkout={totals.isIntervalWorkout} />
+      <ActionSheet
+        visible={isMenuOpen}
+        title={workout.name}
+        cancelLabel={t('common.cancel')}
+        onClose={() => setIsMenuOpen(false)}
+        actions={[
+          {
+            label: t('log.detail.saveAsRoutine'),
+            icon: ListPlus,
+            onPress: () => navigation.navigate('RoutineEditor', { draft: plan }),
+          },
+          { label: t('log.detail.delete'), icon: Trash, onPress: deleteWorkout },
+        ]}
+      />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { WorkoutTotals } from '@/domain/workoutTotals';
+import { useWeightUnit } from '@/hooks/useWeightUnit';
+import { formatQuantity } from '@/i18n/formatNumbers';
+import { Card } from '@/ui/Card';
+import { Stat } from '@/ui/Stat';
+import { createThemedStyles } from '@/ui/theme/createThemedStyles';
+import { spacing } from '@/ui/theme/tokens';
+import { useCountUp } from './useCountUp';
+import { listWorkoutFigures } from './workoutFigures';
+
+type FiguresCardProps = { totals: WorkoutTotals; countsUp?: boolean };
+
+export function FiguresCard({ totals, countsUp = false }: FiguresCardProps): ReactElement {
+  const styles = useStyles();
+  const unit = useWeightUnit();
+  const figures = listWorkoutFigures(totals, unit, useCountUp(countsUp));
+  const label = listWorkoutFigures(totals, unit).map(formatQuantity).join(', ');
+  return (
+    <Card accessible aria-label={label} padding="none" style={styles.card}>
+      {figures.map((figure, index) => (
+        <View
+          key={figure.caption}
+          aria-hidden
+          style={[
+            styles.column,
+            index > 0 && styles.divided,
+            index === figures.length - 1 && styles.wide,
+          ]}
+        >
+          <Stat
+            value={figure.value}
+            unit={figure.isCount ? undefined : figure.unit}
+            caption={figure.caption}
+            align="center"
+          />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: { flexDirection: 'row', paddingVertical: spacing.md },
+  column: { flex: 3, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  wide: { flex: 4 },
+  divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
+}));

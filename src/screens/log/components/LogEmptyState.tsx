@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { ExerciseThumbnail } from '@/components/exercise/ExerciseThumbnail';
+import type { LocalDate } from '@/domain/calendar';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useStoreValue } from '@/hooks/useStoreValue';
+import { useToday } from '@/hooks/useToday';
+import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
+import { formatDate } from '@/i18n/formatDates';
+import { EmptyState } from '@/ui/EmptyState';
+import { layout } from '@/ui/theme/tokens';
+
+type LogEmptyStateProps = {
+  hasWorkouts: boolean;
+  selectedDate?: LocalDate;
+  onShowLatest: () => void;
+};
+
+function NoWorkoutsState(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { launchFreeWorkout } = useWorkoutLauncher();
+  const exercise = useStoreValue('catalog').getExercise('barbell-bench-press');
+  return (
+    <EmptyState
+      illustration={<ExerciseThumbnail exercise={exercise} size={160} />}
+      title={t('log.empty.title')}
+      message={t('log.empty.message')}
+      action={{ label: t('log.empty.build'), onPress: () => navigation.navigate('SessionBuilder') }}
+      secondaryAction={{ label: t('log.empty.startEmpty'), onPress: () => launchFreeWorkout() }}
+    />
+  );
+}
+
+export function LogEmptyState({
+  hasWorkouts,
+  selectedDate,
+  onShowLatest,
+}: LogEmptyStateProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const showLatestAction = { label: t('log.empty.showLatest'), onPress: onShowLatest };
+
+  function renderState(): ReactElement {
+    if (selectedDate) {
+      return (
+        <EmptyState
+          title={t('log.empty.dayTitle', { date: formatDate(selectedDate, today) })}
+          message={t('log.empty.dayMessage')}
+          secondaryAction={showLatestAction}
+        />
+      );
+    }
+    return hasWorkouts ? (
+      <EmptyState
+        title={t('log.empty.earlierTitle')}
+        message={t('log.empty.earlierMessage')}
+        action={showLatestAction}
+      />
+    ) : (
+      <NoWorkoutsState />
+    );
+  }
+
+  return <ScrollView contentContainerStyle={styles.content}>{renderState()}</ScrollView>;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: layout.screenPadding },
+});
