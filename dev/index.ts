@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/root/createApp';
+import { browserFileDialogs } from './fakes/browserFileDialogs';
 import { persistInLocalStorage } from './fakes/fakeKeyValueStore';
 import { createFakeServices } from './fakes/fakeServices';
 import { applyScenarios } from './scenarios/applyScenarios';
@@ -13,6 +14,10 @@ if (scenarioNames) {
   applyScenarios(scenarioNames.split(','), services);
 } else if ('localStorage' in globalThis) {
   persistInLocalStorage(services.keyValueStore);
+}
+
+if ('document' in globalThis) {
+  Object.assign(services.fileSharing, browserFileDialogs);
 }
 
 // Lets browser tests and the console control the fakes.

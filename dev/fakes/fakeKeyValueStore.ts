@@ -29,6 +29,7 @@ export function createFakeKeyValueStore(entries = new Map<string, string>()): Fa
       entries.delete(key);
     },
     getAllKeys: () => [...entries.keys()],
+    clear: () => entries.clear(),
     failWritesAfter(writeCount) {
       remainingWriteCount = writeCount;
     },

@@ -2,15 +2,19 @@ import { systemClock } from '@/services/clock';
 import type { HapticEffect, Haptics } from '@/services/haptics';
 import type { KeepAwake } from '@/services/keepAwake';
 import type { Services } from '@/services/services';
+import { createFakeFileSharing, type FakeFileSharing } from './fakeFileSharing';
+import { createFakeFileStore, type FakeFileStore } from './fakeFileStore';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './fakeKeyValueStore';
 
 type FakeHaptics = Haptics & { playedEffects: HapticEffect[] };
 type FakeKeepAwake = KeepAwake & { activeTags: Set<string> };
 
 export type FakeServices = Services & {
+  fileSharing: FakeFileSharing;
   haptics: FakeHaptics;
   keepAwake: FakeKeepAwake;
   keyValueStore: FakeKeyValueStore;
+  snapshotFiles: FakeFileStore;
 };
 
 function createFakeHaptics(): FakeHaptics {
@@ -38,10 +42,12 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
   return {
     clock: systemClock,
     createId: createIdGenerator(),
+    fileSharing: createFakeFileSharing(),
     getRegionalUnit: () => 'kg',
     haptics: createFakeHaptics(),
     keepAwake: createFakeKeepAwake(),
     keyValueStore: createFakeKeyValueStore(),
+    snapshotFiles: createFakeFileStore(),
     ...overrides,
   };
 }

@@ -1,5 +1,6 @@
 import { FORMAT_VERSION } from '@/data/formatVersion';
 import { routinesRecord } from '@/data/recordDefinitions';
+import { FORMAT_VERSION_KEY } from '@/data/storageKeys';
 import type { Scenario } from './scenario';
 
 export const addDamagedRecord: Scenario = (_application, { keyValueStore }) => {
@@ -7,5 +8,5 @@ export const addDamagedRecord: Scenario = (_application, { keyValueStore }) => {
 };
 
 export const markAsNewerFormat: Scenario = (_application, { keyValueStore }) => {
-  keyValueStore.set('format-version', String(FORMAT_VERSION + 1));
+  keyValueStore.set(FORMAT_VERSION_KEY, String(FORMAT_VERSION + 1));
 };

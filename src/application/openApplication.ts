@@ -8,7 +8,7 @@ import { repairStorage } from './storageRepair';
 
 /** Opens and checks the store. Throws `NewerFormatError` when a later version wrote it. */
 export function openApplication(services: Services): Application {
-  const database = createDatabase(services.keyValueStore);
+  const database = createDatabase(services);
   ensureCurrentFormat(database);
   const defaultSettings = createDefaultSettings(services.getRegionalUnit());
   const stores = createStores(database, defaultSettings, services.clock.getTime);

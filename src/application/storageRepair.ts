@@ -1,20 +1,20 @@
 import { StorageWriteError } from '@/data/errors';
-import { getOriginalKey, QUARANTINE_KEY_PREFIX, REPAIR_REQUIRED_KEY } from '@/data/quarantine';
-import { INDEX_KEY_PREFIX } from '@/data/storedRecord';
+import { addDamageCounts, NO_DAMAGE } from '@/data/storage/damageCounts';
+import { REPAIR_REQUIRED_KEY } from '@/data/storageKeys';
 import type { Application } from './application';
 
-/** After a value was quarantined, rebuilds the indexes and updates the report for the user. */
+/** After damage was found, rebuilds the indexes and adds the damage to the report for the user. */
 export function repairStorage({ database, stores }: Application): void {
-  if (!database.isRepairRequired()) {
+  if (!database.findUnrepairedDamage()) {
     return;
   }
   try {
     database.transact(() => {
       stores.history.getValue().rebuildIndexes();
-      const damagedCount = database
-        .listKeys(QUARANTINE_KEY_PREFIX)
-        .filter(key => !getOriginalKey(key).startsWith(INDEX_KEY_PREFIX)).length;
-      stores.damageReport.updateValue(report => ({ ...report, damagedCount }));
+      // The rebuild reads every workout, so it can find more damage.
+      stores.damageReport.updateValue(report =>
+        addDamageCounts(report, database.findUnrepairedDamage() ?? NO_DAMAGE),
+      );
       database.remove(REPAIR_REQUIRED_KEY);
     });
   } catch (error) {

@@ -1,10 +1,12 @@
-import type { KeyValueStore } from '@/services/keyValueStore';
-import { createAtomicStore } from './atomicStore';
-import { addQuarantine, REPAIR_REQUIRED_KEY } from './quarantine';
+import { parseDamageCounts, type DamageCounts } from './storage/damageCounts';
+import { openStorage, type Storage, type StorageServices } from './storage/openStorage';
+import { REPAIR_REQUIRED_KEY } from './storageKeys';
 import { parseStoredValue, type StoredRecord } from './storedRecord';
 
-export type Database = {
-  /** Returns undefined for an absent value, and for an invalid one, which it quarantines. */
+type ChangeListener = (changedKeys: ReadonlySet<string>) => void;
+
+export type Database = Pick<Storage, 'updateSnapshot'> & {
+  /** An invalid value is quarantined, and replaced by the snapshot's copy when there is one. */
   read: <Value>(record: StoredRecord<Value>) => Value | undefined;
   /** Throws `ZodError` for an invalid value and `StorageWriteError` when the store refuses it. */
   write: <Value>(record: StoredRecord<Value>, value: NoInfer<Value>) => void;
@@ -13,10 +15,12 @@ export type Database = {
   transact: <Result>(operation: () => Result) => Result;
   /** Scans every key, so it is for rebuilds and exports rather than for screens. */
   listKeys: (prefix: string) => string[];
-  /** True from the moment a value is quarantined until `REPAIR_REQUIRED_KEY` is removed. */
-  isRepairRequired: () => boolean;
-  /** Calls `listener` after each commit. */
-  subscribe: (listener: (changedKeys: ReadonlySet<string>) => void) => void;
+  /** Removes every key and the snapshot. */
+  clear: () => void;
+  /** Defined from the moment damage is found until `REPAIR_REQUIRED_KEY` is removed. */
+  findUnrepairedDamage: () => DamageCounts | undefined;
+  /** Calls `listener` after each commit. Returns the function that unsubscribes it. */
+  subscribe: (listener: ChangeListener) => () => void;
   /** Calls `listener` during the read that quarantines a value, possibly while React renders. */
   subscribeToDamage: (listener: () => void) => void;
 };
@@ -26,10 +30,10 @@ type Values = Map<string, unknown>;
 
 const MAX_CACHED_VALUE_COUNT = 2000;
 
-export function createDatabase(keyValueStore: KeyValueStore): Database {
-  const store = addQuarantine(createAtomicStore(keyValueStore));
+export function createDatabase(services: StorageServices): Database {
+  const store = openStorage(services);
   const cachedValues: Values = new Map();
-  const changeListeners: ((changedKeys: ReadonlySet<string>) => void)[] = [];
+  const changeListeners = new Set<ChangeListener>();
   const damageListeners: (() => void)[] = [];
   /** Defined during a transaction. */
   let stagedValues: Values | undefined;
@@ -47,11 +51,14 @@ export function createDatabase(keyValueStore: KeyValueStore): Database {
       return undefined;
     }
     const value = parseStoredValue(text, schema);
-    if (value === undefined) {
-      store.quarantine(key, text);
-      damageListeners.forEach(listener => listener());
+    if (value !== undefined) {
+      return value;
     }
-    return value;
+    const snapshotText = store.readSnapshot(key);
+    const restoredValue = parseStoredValue(snapshotText, schema);
+    store.quarantine(key, text, restoredValue === undefined ? undefined : snapshotText);
+    damageListeners.forEach(listener => listener());
+    return restoredValue;
   }
 
   function read<Value>(record: StoredRecord<Value>): Value | undefined {
@@ -110,6 +117,13 @@ export function createDatabase(keyValueStore: KeyValueStore): Database {
     return [...keys];
   }
 
+  function clear(): void {
+    const removedKeys = new Set(store.listKeys(''));
+    store.clear();
+    cachedValues.clear();
+    changeListeners.forEach(listener => listener(removedKeys));
+  }
+
   return {
     read,
     write(record, value) {
@@ -119,8 +133,16 @@ export function createDatabase(keyValueStore: KeyValueStore): Database {
     remove: key => stageValue(key, undefined),
     transact,
     listKeys,
-    isRepairRequired: () => store.getString(REPAIR_REQUIRED_KEY) !== undefined,
-    subscribe: listener => changeListeners.push(listener),
+    clear,
+    updateSnapshot: store.updateSnapshot,
+    findUnrepairedDamage() {
+      const text = store.getString(REPAIR_REQUIRED_KEY);
+      return text === undefined ? undefined : parseDamageCounts(text);
+    },
+    subscribe(listener) {
+      changeListeners.add(listener);
+      return () => changeListeners.delete(listener);
+    },
     subscribeToDamage: listener => damageListeners.push(listener),
   };
 }

@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import type { Database } from './database';
 import { NewerFormatError } from './errors';
+import { FORMAT_VERSION_KEY } from './storageKeys';
 import type { StoredRecord } from './storedRecord';
 
 export const FORMAT_VERSION = 1;
 
-const formatVersionRecord: StoredRecord<number> = { key: 'format-version', schema: z.int().min(1) };
+const formatVersionRecord: StoredRecord<number> = {
+  key: FORMAT_VERSION_KEY,
+  schema: z.int().min(1),
+};
 
 /** Marks a new store with the current format. Throws `NewerFormatError` for a later format. */
 export function ensureCurrentFormat(database: Database): void {

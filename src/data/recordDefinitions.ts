@@ -11,6 +11,7 @@ import {
 } from './schemas/planSchemas';
 import { injurySchema, settingsSchema, volumeTargetSchema } from './schemas/profileSchemas';
 import { activeWorkoutSchema } from './schemas/workoutSchemas';
+import { damageCountsSchema, type DamageCounts } from './storage/damageCounts';
 import type { StoredRecord } from './storedRecord';
 
 function defineList<Item>(key: string, itemSchema: z.ZodType<Item>): StoredRecord<readonly Item[]> {
@@ -27,12 +28,9 @@ export const builderInputsRecord: StoredRecord<BuilderInputs> = {
   schema: builderInputsSchema,
 };
 
-/** How many user records are in quarantine, and how many of them the user has been told about. */
-export type DamageReport = { damagedCount: number; acknowledgedCount: number };
-
-export const damageReportRecord: StoredRecord<DamageReport> = {
+export const damageReportRecord: StoredRecord<DamageCounts> = {
   key: 'damage-report',
-  schema: z.object({ damagedCount: z.int(), acknowledgedCount: z.int() }),
+  schema: damageCountsSchema,
 };
 
 export const customExercisesRecord = defineList('custom-exercises', customExerciseSchema);

@@ -31,7 +31,8 @@ export function formatSet(
   unit: WeightUnit,
   style: 'full' | 'compact' = 'full',
 ): string {
-  const duration = set.durationSec === null ? undefined : formatClock(set.durationSec);
+  const isTimed = measurement === 'duration' || set.reps === 0;
+  const duration = isTimed && set.durationSec !== null ? formatClock(set.durationSec) : undefined;
   if (set.weightKg === 0) {
     return duration ?? i18n.t('common.repCount', { count: set.reps });
   }

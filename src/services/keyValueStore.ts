@@ -4,4 +4,6 @@ export type KeyValueStore = {
   set: (key: string, value: string) => void;
   remove: (key: string) => void;
   getAllKeys: () => string[];
+  /** Removes every key, and leaves no readable bytes of their values. */
+  clear: () => void;
 };

@@ -1,5 +1,7 @@
 import type { WeightUnit } from '@/domain/units';
 import type { Clock } from './clock';
+import type { FileSharing } from './fileSharing';
+import type { FileStore } from './fileStore';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
 import type { KeyValueStore } from './keyValueStore';
@@ -9,9 +11,11 @@ export type Services = {
   clock: Clock;
   /** Returns a new unique record id. */
   createId: () => string;
+  fileSharing: FileSharing;
   /** Returns the weight unit of the phone's region. */
   getRegionalUnit: () => WeightUnit;
   haptics: Haptics;
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
+  snapshotFiles: FileStore;
 };

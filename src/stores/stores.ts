@@ -5,7 +5,6 @@ import {
   HEALTH_KEY_PREFIX,
   type HealthSampleRepository,
 } from '@/data/healthSampleRepository';
-import { WORKOUT_KEY_PREFIX } from '@/data/history/historyRecords';
 import { createWorkoutHistory, type WorkoutHistory } from '@/data/history/workoutHistory';
 import {
   builderInputsRecord,
@@ -18,9 +17,9 @@ import {
   routinesRecord,
   settingsRecord,
   volumeTargetsRecord,
-  type DamageReport,
 } from '@/data/recordDefinitions';
-import { INDEX_KEY_PREFIX } from '@/data/storedRecord';
+import { NO_DAMAGE, type DamageCounts } from '@/data/storage/damageCounts';
+import { INDEX_KEY_PREFIX, WORKOUT_KEY_PREFIX } from '@/data/storageKeys';
 import type { Timestamp } from '@/domain/calendar';
 import type { Exercise } from '@/domain/exercise';
 import type { ExercisePreference } from '@/domain/exercisePreference';
@@ -47,7 +46,8 @@ export type Stores = {
   builderInputs: RecordStore<BuilderInputs>;
   catalog: ValueStore<ExerciseCatalog>;
   customExercises: RecordStore<readonly Exercise[]>;
-  damageReport: RecordStore<DamageReport>;
+  /** The damage that the user has not been told about. */
+  damageReport: RecordStore<DamageCounts>;
   exercisePreferences: RecordStore<readonly ExercisePreference[]>;
   healthSamples: ValueStore<HealthSampleRepository>;
   hiitCircuits: RecordStore<readonly HiitCircuit[]>;
@@ -77,10 +77,7 @@ export function createStores(
     builderInputs: createRecordStore(database, builderInputsRecord, DEFAULT_BUILDER_INPUTS),
     catalog,
     customExercises,
-    damageReport: createRecordStore(database, damageReportRecord, {
-      damagedCount: 0,
-      acknowledgedCount: 0,
-    }),
+    damageReport: createRecordStore(database, damageReportRecord, NO_DAMAGE),
     exercisePreferences: createRecordStore(database, exercisePreferencesRecord, []),
     healthSamples: createRepositoryStore(database, healthSamples, [HEALTH_KEY_PREFIX]),
     hiitCircuits: createRecordStore(database, hiitCircuitsRecord, []),

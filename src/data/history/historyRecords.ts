@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { finishedWorkoutSchema } from '@/data/schemas/workoutSchemas';
-import { INDEX_KEY_PREFIX, type StoredRecord } from '@/data/storedRecord';
+import { INDEX_KEY_PREFIX, WORKOUT_KEY_PREFIX } from '@/data/storageKeys';
+import type { StoredRecord } from '@/data/storedRecord';
 import type { LocalDate, Timestamp } from '@/domain/calendar';
 import {
   RECORD_KINDS,
@@ -24,8 +25,6 @@ export type ExerciseSummary = {
 
 /** A record that a workout set when it was performed. The workout itself holds the value. */
 export type RecordMarker = Pick<PersonalRecord, 'exerciseId' | 'kind' | 'previousValue'>;
-
-export const WORKOUT_KEY_PREFIX = 'workout/';
 
 // Index values derive from validated workouts, so their schemas check types and not ranges.
 const referenceShape = { workoutId: z.string(), localDate: z.string(), startedAt: z.number() };

@@ -1,11 +1,11 @@
 import type { Database } from '@/data/database';
-import { INDEX_KEY_PREFIX } from '@/data/storedRecord';
+import { INDEX_KEY_PREFIX, WORKOUT_KEY_PREFIX } from '@/data/storageKeys';
 import type { ExerciseLookup } from '@/domain/exercise';
 import type { FinishedWorkout } from '@/domain/workout';
 import { updateDateIndex } from './dateIndex';
 import { updateExerciseIndex } from './exerciseIndex';
 import type { HistoryChange } from './historyChange';
-import { getWorkoutRecord, WORKOUT_KEY_PREFIX } from './historyRecords';
+import { getWorkoutRecord } from './historyRecords';
 import { readWorkouts } from './workoutQueries';
 
 /** Each function is one transaction, which includes the indexes and records. */

@@ -57,8 +57,13 @@ export const failure = {
   newerFormatMessage:
     'Your data was saved by a newer version of Sinew. Nothing has been changed. Install the latest version to open it.',
   damageTitle: 'Some data couldn’t be read',
-  damageMessage_one:
-    '{{count}} saved item was damaged. It has been set aside, not deleted. Everything else is intact.',
-  damageMessage_other:
-    '{{count}} saved items were damaged. They have been set aside, not deleted. Everything else is intact.',
+  repairTitle: 'Your data was repaired',
+  restoredMessage_one:
+    'Storage on this phone was damaged, so Sinew restored {{count}} item from its automatic copy.',
+  restoredMessage_other:
+    'Storage on this phone was damaged, so Sinew restored {{count}} items from its automatic copy.',
+  lostMessage_one:
+    '{{count}} saved item was damaged and has no copy. If you have an export, restore it from the Me tab.',
+  lostMessage_other:
+    '{{count}} saved items were damaged and have no copy. If you have an export, restore it from the Me tab.',
 } as const;

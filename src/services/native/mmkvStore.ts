@@ -1,6 +1,8 @@
 import { createMMKV } from 'react-native-mmkv';
 import type { KeyValueStore } from '@/services/keyValueStore';
 
+const FILLER_BYTE_COUNT = 64 * 1024;
+
 export function createMmkvStore(): KeyValueStore {
   // With the default strategy, one damaged byte silently empties the store.
   const mmkv = createMMKV({ id: 'sinew', recoveryStrategy: 'recover-on-error' });
@@ -14,5 +16,11 @@ export function createMmkvStore(): KeyValueStore {
       }
     },
     getAllKeys: () => mmkv.getAllKeys(),
+    clear() {
+      // clearAll truncates the file, but leaves the values in its first page readable.
+      mmkv.clearAll();
+      mmkv.set('filler', '0'.repeat(FILLER_BYTE_COUNT));
+      mmkv.clearAll();
+    },
   };
 }

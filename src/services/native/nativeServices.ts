@@ -1,9 +1,12 @@
 import { getRandomValues } from 'expo-crypto';
+import { Directory, Paths } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { v4 as createUuid } from 'uuid';
 import { systemClock } from '@/services/clock';
 import type { Services } from '@/services/services';
 import { createMmkvStore } from './mmkvStore';
+import { createNativeFileSharing } from './nativeFileSharing';
+import { createNativeFileStore } from './nativeFileStore';
 import { nativeHaptics } from './nativeHaptics';
 import { nativeKeepAwake } from './nativeKeepAwake';
 
@@ -14,9 +17,11 @@ export function createNativeServices(): Services {
     clock: systemClock,
     // Hermes has no global crypto, so uuid needs its random bytes passed in.
     createId: () => createUuid({ random: getRandomValues(new Uint8Array(UUID_BYTE_COUNT)) }),
+    fileSharing: createNativeFileSharing(),
     getRegionalUnit: () => (getLocales()[0].measurementSystem === 'us' ? 'lb' : 'kg'),
     haptics: nativeHaptics,
     keepAwake: nativeKeepAwake,
     keyValueStore: createMmkvStore(),
+    snapshotFiles: createNativeFileStore(new Directory(Paths.document, 'snapshot')),
   };
 }

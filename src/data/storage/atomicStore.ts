@@ -1,21 +1,15 @@
 import { z } from 'zod';
+import { StorageWriteError } from '@/data/errors';
+import { JOURNAL_KEY } from '@/data/storageKeys';
+import { parseStoredValue } from '@/data/storedRecord';
 import type { KeyValueStore } from '@/services/keyValueStore';
-import { StorageWriteError } from './errors';
-import { parseStoredValue } from './storedRecord';
+import type { Changes, TextStore } from './textStore';
 
-/** New values by key. Null removes the key. */
-export type Changes = ReadonlyMap<string, string | null>;
-
-export type AtomicStore = {
-  getString: (key: string) => string | undefined;
-  listKeys: (prefix: string) => string[];
-  /** Stores all of `changes`, or throws `StorageWriteError` and stores none. */
-  commit: (changes: Changes) => void;
+export type AtomicStore = TextStore & {
   /** The text of the journal, when it could not be parsed at opening. */
   damagedJournal: string | undefined;
 };
 
-export const JOURNAL_KEY = 'journal';
 const journalSchema = z.array(z.tuple([z.string(), z.string().nullable()]));
 
 /**
@@ -25,8 +19,7 @@ const journalSchema = z.array(z.tuple([z.string(), z.string().nullable()]));
  */
 export function createAtomicStore(store: KeyValueStore): AtomicStore {
   const journalText = store.getString(JOURNAL_KEY);
-  const journalEntries =
-    journalText === undefined ? [] : parseStoredValue(journalText, journalSchema);
+  const journalEntries = parseStoredValue(journalText, journalSchema);
   let journal: Changes = new Map(journalEntries);
 
   function writeKeys(changes: Changes): void {
@@ -76,9 +69,16 @@ export function createAtomicStore(store: KeyValueStore): AtomicStore {
 
   function listKeys(prefix: string): string[] {
     const keys = new Set([...store.getAllKeys(), ...journal.keys()]);
+    keys.delete(JOURNAL_KEY);
     return [...keys].filter(key => key.startsWith(prefix) && journal.get(key) !== null);
   }
 
+  function clear(): void {
+    store.clear();
+    journal = new Map();
+  }
+
   tryApplyJournal();
-  return { getString, listKeys, commit, damagedJournal: journalEntries ? undefined : journalText };
+  const damagedJournal = journalEntries ? undefined : journalText;
+  return { getString, listKeys, commit, clear, damagedJournal };
 }
