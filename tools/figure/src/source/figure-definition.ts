@@ -144,7 +144,7 @@ export type SmoothingStep = z.infer<typeof smoothingStepSchema>;
 export type RayDefinition = z.infer<typeof raySchema>;
 export type Outline = z.infer<typeof outlineSchema>;
 
-export const FIGURE_DEFINITION_PATH = join(DATA_DIRECTORY, 'figure.json');
+const FIGURE_DEFINITION_PATH = join(DATA_DIRECTORY, 'figure.json');
 
 export function loadFigureDefinition(): FigureDefinition {
   return figureDefinitionSchema.parse(JSON.parse(readFileSync(FIGURE_DEFINITION_PATH, 'utf8')));
