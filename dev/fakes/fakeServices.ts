@@ -4,6 +4,13 @@ import type { KeepAwake } from '@/services/keepAwake';
 import type { Services } from '@/services/services';
 import { createFakeFileSharing, type FakeFileSharing } from './fakeFileSharing';
 import { createFakeFileStore, type FakeFileStore } from './fakeFileStore';
+import {
+  createFakeAnalytics,
+  createFakeConnectivity,
+  type FakeAnalytics,
+  type FakeConnectivity,
+} from './fakeAnalytics';
+import { createFakeHealthSource, type FakeHealthSource } from './fakeHealthSource';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './fakeKeyValueStore';
 
 type FakeHaptics = Haptics & { playedEffects: HapticEffect[] };
@@ -11,7 +18,10 @@ type FakeKeepAwake = KeepAwake & { activeTags: Set<string> };
 
 export type FakeServices = Services & {
   fileSharing: FakeFileSharing;
+  analytics: FakeAnalytics;
+  connectivity: FakeConnectivity;
   haptics: FakeHaptics;
+  healthSource: FakeHealthSource;
   keepAwake: FakeKeepAwake;
   keyValueStore: FakeKeyValueStore;
   snapshotFiles: FakeFileStore;
@@ -40,11 +50,14 @@ function createIdGenerator(): () => string {
 
 export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeServices {
   return {
+    analytics: createFakeAnalytics(),
     clock: systemClock,
+    connectivity: createFakeConnectivity(),
     createId: createIdGenerator(),
     fileSharing: createFakeFileSharing(),
     getRegionalUnit: () => 'kg',
     haptics: createFakeHaptics(),
+    healthSource: createFakeHealthSource(),
     keepAwake: createFakeKeepAwake(),
     keyValueStore: createFakeKeyValueStore(),
     snapshotFiles: createFakeFileStore(),

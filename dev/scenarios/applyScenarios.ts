@@ -1,15 +1,21 @@
 import type { FakeServices } from '@dev/fakes/fakeServices';
 import { openApplication } from '@/application/openApplication';
 import { addDemoHistory } from './demoHistory';
+import { addHealthSamples, addShortSleep } from './healthSamples';
 import { addKneeInjury } from './kneeInjury';
 import type { Scenario } from './scenario';
 import { addDamagedRecord, markAsNewerFormat } from './storageFaults';
 
 const SCENARIOS: Record<string, Scenario> = {
   'damaged-record': addDamagedRecord,
-  demo: addDemoHistory,
+  demo: (application, services) => {
+    addDemoHistory(application, services);
+    addHealthSamples(application, services);
+  },
+  'health-samples': addHealthSamples,
   'knee-injury': addKneeInjury,
   'newer-format': markAsNewerFormat,
+  'short-sleep': addShortSleep,
 };
 
 export function applyScenarios(names: readonly string[], services: FakeServices): void {

@@ -11,6 +11,8 @@ export type HealthSampleRepository = {
   findDailySample: (metric: HealthMetric, date: LocalDate) => HealthSample | undefined;
   /** Returns manual and imported samples from `firstDate` on, or of all time. */
   listSamples: (metric: HealthMetric, firstDate?: LocalDate) => HealthSample[];
+  /** Returns whole years of samples, newest year first, until it has `minCount` or all of them. */
+  listRecentSamples: (metric: HealthMetric, minCount: number) => HealthSample[];
   /** Each sample replaces the one with the same metric, date and source. */
   saveSamples: (samples: readonly HealthSample[]) => void;
   removeSample: (sample: HealthSample) => void;
@@ -63,6 +65,14 @@ export function createHealthSampleRepository(database: Database): HealthSampleRe
         .filter(year => year >= getYearKey(firstDate))
         .flatMap(year => readSamples(getSamplesKey(metric, year)))
         .filter(sample => sample.date >= firstDate),
+    listRecentSamples(metric, minCount) {
+      const samples: HealthSample[] = [];
+      for (const year of [...readList(database, yearsRecord)].reverse()) {
+        if (samples.length >= minCount) break;
+        samples.push(...readSamples(getSamplesKey(metric, year)));
+      }
+      return samples;
+    },
     saveSamples: samples => database.transact(() => saveSamples(samples)),
     removeSample(sample) {
       const key = getKeyOfSample(sample);

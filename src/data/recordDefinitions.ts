@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { HealthImportStatus } from '@/domain/healthImport';
 import type { BuilderInputs } from '@/domain/session-builder/builderInputs';
 import type { Settings } from '@/domain/settings';
 import type { ActiveWorkout } from '@/domain/workout';
@@ -9,7 +10,12 @@ import {
   programRunSchema,
   routineSchema,
 } from './schemas/planSchemas';
-import { injurySchema, settingsSchema, volumeTargetSchema } from './schemas/profileSchemas';
+import {
+  healthImportStatusSchema,
+  injurySchema,
+  settingsSchema,
+  volumeTargetSchema,
+} from './schemas/profileSchemas';
 import { activeWorkoutSchema } from './schemas/workoutSchemas';
 import { damageCountsSchema, type DamageCounts } from './storage/damageCounts';
 import type { StoredRecord } from './storedRecord';
@@ -19,6 +25,10 @@ function defineList<Item>(key: string, itemSchema: z.ZodType<Item>): StoredRecor
 }
 
 export const settingsRecord: StoredRecord<Settings> = { key: 'settings', schema: settingsSchema };
+export const healthImportStatusRecord: StoredRecord<HealthImportStatus> = {
+  key: 'health-import-status',
+  schema: healthImportStatusSchema,
+};
 export const activeWorkoutRecord: StoredRecord<ActiveWorkout> = {
   key: 'active-workout',
   schema: activeWorkoutSchema,

@@ -4,7 +4,8 @@ import { getMuscleScore, PRIMARY_SCORE_THRESHOLD, type ExerciseLookup } from './
 import { mapMuscles, type MuscleId, type PerMuscle } from './muscle';
 import { countHardSets, type Workout } from './workout';
 
-export type VolumeTarget = { muscleId: MuscleId; minSets: number; maxSets: number };
+export type VolumeBand = { minSets: number; maxSets: number };
+export type VolumeTarget = VolumeBand & { muscleId: MuscleId };
 export type VolumeStatus = 'under' | 'inRange' | 'over';
 
 export const DEFAULT_VOLUME_BAND = { minSets: 10, maxSets: 20 } as const;
@@ -71,4 +72,28 @@ export function getVolumeStatus(hardSetCount: number, target: VolumeTarget): Vol
     return 'under';
   }
   return hardSetCount > target.maxSets ? 'over' : 'inRange';
+}
+
+export function isSameBand(first: VolumeBand, second: VolumeBand): boolean {
+  return first.minSets === second.minSets && first.maxSets === second.maxSets;
+}
+
+/** Returns the band that every muscle has, or undefined when the bands differ. */
+export function findCommonBand(customTargets: readonly VolumeTarget[]): VolumeBand | undefined {
+  const targets = resolveVolumeTargets(customTargets);
+  const { minSets, maxSets } = targets.chest;
+  const band = { minSets, maxSets };
+  return Object.values(targets).every(target => isSameBand(target, band)) ? band : undefined;
+}
+
+/** Returns `customTargets` with `band` for each of `muscleIds`. The default band has no entry. */
+export function setVolumeBand(
+  customTargets: readonly VolumeTarget[],
+  muscleIds: readonly MuscleId[],
+  band: VolumeBand,
+): VolumeTarget[] {
+  return [
+    ...customTargets.filter(target => !muscleIds.includes(target.muscleId)),
+    ...muscleIds.map(muscleId => ({ ...band, muscleId })),
+  ].filter(target => !isSameBand(target, DEFAULT_VOLUME_BAND));
 }

@@ -1,7 +1,8 @@
 import { common, failure, tabs, validation } from './en/common';
-import { injuries, me } from './en/me';
+import { healthImport, injuries, me, samples, volumeTargets } from './en/me';
 import { library } from './en/library';
 import { log, periods, records } from './en/log';
+import { privacy } from './en/privacy';
 import { programs } from './en/programs';
 import { terms } from './en/terms';
 import { train } from './en/train';
@@ -9,6 +10,7 @@ import { train } from './en/train';
 export const englishStrings = {
   common,
   failure,
+  healthImport,
   injuries,
   me,
   library,
@@ -16,8 +18,11 @@ export const englishStrings = {
   periods,
   programs,
   records,
+  privacy,
+  samples,
   tabs,
   terms,
   train,
   validation,
+  volumeTargets,
 };

@@ -3,6 +3,10 @@ import type { ReactElement } from 'react';
 import { WorkoutDetailScreen } from '@/screens/log/WorkoutDetailScreen';
 import { WorkoutSummaryScreen } from '@/screens/log/WorkoutSummaryScreen';
 import { InjuryEditorScreen } from '@/screens/me/injuries/InjuryEditorScreen';
+import { PrivacyScreen } from '@/screens/me/privacy/PrivacyScreen';
+import { HealthSamplesScreen } from '@/screens/me/samples/HealthSamplesScreen';
+import { SampleEditorScreen } from '@/screens/me/samples/SampleEditorScreen';
+import { VolumeTargetsScreen } from '@/screens/me/targets/VolumeTargetsScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -34,7 +38,11 @@ export function RootNavigator(): ReactElement {
       {/* Progress */}
 
       {/* Me */}
+      <Stack.Screen name="HealthSamples" component={HealthSamplesScreen} />
+      <Stack.Screen name="VolumeTargets" component={VolumeTargetsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Group screenOptions={{ presentation: 'modal', animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
         <Stack.Screen name="InjuryEditor" component={InjuryEditorScreen} />
       </Stack.Group>
 

@@ -1,10 +1,11 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigationContainerRef, NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { LocalDate } from '@/domain/calendar';
 import type { Focus } from '@/domain/focus';
+import type { HealthMetric, HealthSample } from '@/domain/healthSample';
 import type { Injury } from '@/domain/injury';
 import type { MuscleId } from '@/domain/muscle';
 import type { BuilderInputs } from '@/domain/session-builder/builderInputs';
@@ -52,10 +53,15 @@ export type StackRoutes = {
   // Progress
 
   // Me
+  HealthSamples: { metric: HealthMetric };
+  SampleEditor: { metric: HealthMetric; sample?: HealthSample };
+  VolumeTargets: undefined;
+  Privacy: undefined;
   InjuryEditor: { injury: Injury } | undefined;
 
   // Import and restore
 };
 
 export type AppNavigation = NativeStackNavigationProp<StackRoutes>;
+export type NavigationRef = NavigationContainerRef<StackRoutes>;
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

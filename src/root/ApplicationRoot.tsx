@@ -1,8 +1,13 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { openApplication } from '@/application/openApplication';
 import { ApplicationContext } from '@/hooks/useApplication';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import type { StackRoutes } from '@/navigation/routes';
 import type { Services } from '@/services/services';
 import { ToastProvider } from '@/ui/overlays/ToastProvider';
 import { useTheme } from '@/ui/theme/useTheme';
@@ -13,6 +18,7 @@ type ApplicationRootProps = { services: Services };
 
 export function ApplicationRoot({ services }: ApplicationRootProps): ReactElement {
   const [application] = useState(() => openApplication(services));
+  const navigationRef = useNavigationContainerRef<StackRoutes>();
   const { scheme, colors } = useTheme();
   const navigationTheme = useMemo(
     () => ({
@@ -25,10 +31,10 @@ export function ApplicationRoot({ services }: ApplicationRootProps): ReactElemen
   return (
     <ApplicationContext value={application}>
       <ToastProvider>
-        <NavigationContainer theme={navigationTheme}>
+        <NavigationContainer ref={navigationRef} theme={navigationTheme}>
           <RootNavigator />
         </NavigationContainer>
-        <BackgroundTasks />
+        <BackgroundTasks navigationRef={navigationRef} />
         <DamageNotice />
       </ToastProvider>
     </ApplicationContext>

@@ -11,6 +11,7 @@ import {
   customExercisesRecord,
   damageReportRecord,
   exercisePreferencesRecord,
+  healthImportStatusRecord,
   hiitCircuitsRecord,
   injuriesRecord,
   programRunsRecord,
@@ -23,6 +24,7 @@ import { INDEX_KEY_PREFIX, WORKOUT_KEY_PREFIX } from '@/data/storageKeys';
 import type { Timestamp } from '@/domain/calendar';
 import type { Exercise } from '@/domain/exercise';
 import type { ExercisePreference } from '@/domain/exercisePreference';
+import { INITIAL_HEALTH_IMPORT_STATUS, type HealthImportStatus } from '@/domain/healthImport';
 import type { HiitCircuit } from '@/domain/hiitCircuit';
 import type { Injury } from '@/domain/injury';
 import type { ProgramRun } from '@/domain/programRun';
@@ -49,6 +51,7 @@ export type Stores = {
   /** The damage that the user has not been told about. */
   damageReport: RecordStore<DamageCounts>;
   exercisePreferences: RecordStore<readonly ExercisePreference[]>;
+  healthImportStatus: RecordStore<HealthImportStatus>;
   healthSamples: ValueStore<HealthSampleRepository>;
   hiitCircuits: RecordStore<readonly HiitCircuit[]>;
   history: ValueStore<WorkoutHistory>;
@@ -79,6 +82,11 @@ export function createStores(
     customExercises,
     damageReport: createRecordStore(database, damageReportRecord, NO_DAMAGE),
     exercisePreferences: createRecordStore(database, exercisePreferencesRecord, []),
+    healthImportStatus: createRecordStore(
+      database,
+      healthImportStatusRecord,
+      INITIAL_HEALTH_IMPORT_STATUS,
+    ),
     healthSamples: createRepositoryStore(database, healthSamples, [HEALTH_KEY_PREFIX]),
     hiitCircuits: createRecordStore(database, hiitCircuitsRecord, []),
     history: createRepositoryStore(database, history, [WORKOUT_KEY_PREFIX, INDEX_KEY_PREFIX]),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { HEALTH_IMPORT_PROBLEMS, type HealthImportStatus } from '@/domain/healthImport';
 import { HEALTH_METRICS, type HealthSample } from '@/domain/healthSample';
 import { INJURY_AREAS, INJURY_SIDES, type Injury } from '@/domain/injury';
 import { LIMITS } from '@/domain/limits';
@@ -38,4 +39,10 @@ export const healthSampleSchema: z.ZodType<HealthSample> = z.object({
   value: z.number().min(0),
   date: localDateSchema,
   source: z.enum(['manual', 'health']),
+});
+
+export const healthImportStatusSchema: z.ZodType<HealthImportStatus> = z.object({
+  grantedMetrics: z.array(z.enum(HEALTH_METRICS)),
+  problem: z.enum(HEALTH_IMPORT_PROBLEMS).nullable(),
+  importedRange: z.object({ first: localDateSchema, last: localDateSchema }).nullable(),
 });

@@ -3,13 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { TabScreen } from '@/ui/layout/TabScreen';
 import { InjuriesSection } from './injuries/InjuriesSection';
 import { PreferencesSection } from './preferences/PreferencesSection';
+import { AboutSection } from './privacy/AboutSection';
+import { BodyweightCard } from './samples/BodyweightCard';
+import { RecoveryCard } from './samples/RecoveryCard';
 
 export function MeScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <TabScreen title={t('tabs.Me')} caption={t('me.caption')}>
+      <BodyweightCard />
+      <RecoveryCard />
       <InjuriesSection />
       <PreferencesSection />
+      <AboutSection />
     </TabScreen>
   );
 }

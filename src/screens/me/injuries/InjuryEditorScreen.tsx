@@ -7,11 +7,10 @@ import { useApplication } from '@/hooks/useApplication';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
+import { EditorButtons } from '@/screens/me/EditorButtons';
 import { PastDateField } from '@/screens/me/PastDateField';
 import { Banner } from '@/ui/Banner';
-import type { ButtonProps } from '@/ui/Button';
 import { TextField } from '@/ui/inputs/TextField';
-import { ButtonRow } from '@/ui/layout/ButtonRow';
 import { ModalScreen } from '@/ui/layout/ModalScreen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { SegmentedControl } from '@/ui/SegmentedControl';
@@ -58,20 +57,18 @@ export function InjuryEditorScreen({
       leaveScreen();
   }
 
-  const buttons: ButtonProps[] = [
-    { label: t('common.save'), disabled: !area.value, onPress: handleSave },
-  ];
-  if (injury) {
-    const handleDelete = () => deleteInjury(injury) && leaveScreen();
-    buttons.unshift({ label: t('common.delete'), variant: 'secondary', onPress: handleDelete });
-  }
-
   return (
     <ModalScreen
       title={t(injury ? 'injuries.edit' : 'injuries.add')}
       closeLabel={t('common.close')}
       onClose={() => navigation.goBack()}
-      footer={<ButtonRow buttons={buttons} />}
+      footer={
+        <EditorButtons
+          canSave={area.value !== null}
+          onSave={handleSave}
+          onDelete={injury && (() => deleteInjury(injury) && leaveScreen())}
+        />
+      }
     >
       <InjuryAreaField value={area.value} onChange={area.onChange} />
       {cautionCount > 0 && injury?.status !== 'resolved' && (

@@ -1,0 +1,28 @@
+import { getCannedValue } from '@dev/fakes/fakeHealthSource';
+import { saveManualSample } from '@/application/health/manualSamples';
+import { addCalendarDays, toLocalDate } from '@/domain/calendar';
+import { HEALTH_METRICS, type HealthSample } from '@/domain/healthSample';
+import type { Scenario } from './scenario';
+
+const DAY_COUNT = 182;
+const WEIGH_IN_INTERVAL_DAYS = 3;
+
+/** Half a year up to today: typed bodyweights, and imported values of the other metrics. */
+export const addHealthSamples: Scenario = ({ services, stores }) => {
+  const today = toLocalDate(services.clock.getTime());
+  const samples = Array.from({ length: DAY_COUNT }, (_, daysAgo) =>
+    HEALTH_METRICS.filter(
+      metric => metric !== 'bodyweight' || daysAgo % WEIGH_IN_INTERVAL_DAYS === 0,
+    ).map((metric): HealthSample => {
+      const date = addCalendarDays(today, -daysAgo);
+      const source = metric === 'bodyweight' ? 'manual' : 'health';
+      return { id: services.createId(), metric, value: getCannedValue(metric, date), date, source };
+    }),
+  );
+  stores.healthSamples.getValue().saveSamples(samples.flat());
+};
+
+export const addShortSleep: Scenario = application => {
+  const date = toLocalDate(application.services.clock.getTime());
+  saveManualSample(application, { metric: 'sleepHours', value: 5.25, date });
+};

@@ -1,0 +1,125 @@
+import { FlashList } from '@shopify/flash-list';
+import Target from 'lucide-react-native/icons/target';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSave } from '@/components/useSave';
+import { MUSCLES } from '@/content/muscles';
+import { MUSCLE_IDS, type MuscleId } from '@/domain/muscle';
+import {
+  DEFAULT_VOLUME_BAND,
+  findCommonBand,
+  resolveVolumeTargets,
+  setVolumeBand,
+  type VolumeBand,
+} from '@/domain/volume';
+import { useApplication } from '@/hooks/useApplication';
+import { useStoreValue } from '@/hooks/useStoreValue';
+import type { ScreenProps } from '@/navigation/routes';
+import { DetailScreen } from '@/ui/layout/DetailScreen';
+import { Stack } from '@/ui/layout/Stack';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListGroupItem } from '@/ui/ListGroupItem';
+import { ListRow } from '@/ui/ListRow';
+import { useToast } from '@/ui/overlays/useToast';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { Text } from '@/ui/Text';
+import { layout, spacing } from '@/ui/theme/tokens';
+import { TargetDialog } from './TargetDialog';
+import { TargetRow } from './TargetRow';
+import { useTargetSummary } from './useTargetSummary';
+
+export function VolumeTargetsScreen({ navigation }: ScreenProps<'VolumeTargets'>): ReactElement {
+  const { t } = useTranslation();
+  const { updateValue } = useApplication().stores.volumeTargets;
+  const save = useSave();
+  const { showToast } = useToast();
+  const insets = useSafeAreaInsets();
+  const summary = useTargetSummary();
+  const customTargets = useStoreValue('volumeTargets');
+  const targets = resolveVolumeTargets(customTargets);
+  const [selection, setSelection] = useState<MuscleId | 'all'>();
+  const closeDialog = () => setSelection(undefined);
+
+  const saveBand = (muscleIds: readonly MuscleId[], band: VolumeBand) =>
+    save(() => updateValue(value => setVolumeBand(value, muscleIds, band)));
+
+  function saveBandOfAllMuscles(band: VolumeBand, message: string) {
+    if (!saveBand(MUSCLE_IDS, band)) return;
+    closeDialog();
+    const restoreTargets = () => save(() => updateValue(() => customTargets));
+    showToast({ message, actionLabel: t('common.undo'), onAction: restoreTargets });
+  }
+
+  const resetAction = {
+    label: t('volumeTargets.reset'),
+    onPress: () => saveBandOfAllMuscles(DEFAULT_VOLUME_BAND, t('volumeTargets.resetToast')),
+  };
+
+  return (
+    <DetailScreen
+      scroll={false}
+      title={t('volumeTargets.screenTitle')}
+      caption={t('volumeTargets.caption')}
+      backLabel={t('common.back')}
+      onBack={() => navigation.goBack()}
+    >
+      <FlashList
+        data={MUSCLE_IDS.map(muscleId => targets[muscleId])}
+        keyExtractor={target => target.muscleId}
+        contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom + spacing.lg }}
+        ListHeaderComponent={
+          <Stack style={styles.header}>
+            <Text color="textSecondary">
+              {t('volumeTargets.introduction', DEFAULT_VOLUME_BAND)}
+            </Text>
+            <ListGroup>
+              <ListRow
+                icon={Target}
+                title={t('volumeTargets.allMuscles')}
+                value={summary}
+                onPress={() => setSelection('all')}
+              />
+            </ListGroup>
+            <SectionHeader
+              variant="label"
+              title={t('volumeTargets.muscles')}
+              action={customTargets.length > 0 ? resetAction : undefined}
+            />
+          </Stack>
+        }
+        renderItem={({ item, index }) => (
+          <ListGroupItem
+            isFirst={index === 0}
+            isLast={index === MUSCLE_IDS.length - 1}
+            separatorInset="thumbnail"
+          >
+            <TargetRow target={item} onPress={() => setSelection(item.muscleId)} />
+          </ListGroupItem>
+        )}
+      />
+      {selection === 'all' && (
+        <TargetDialog
+          title={t('volumeTargets.allMuscles')}
+          band={findCommonBand(customTargets) ?? DEFAULT_VOLUME_BAND}
+          onSave={band => saveBandOfAllMuscles(band, t('volumeTargets.allSavedToast'))}
+          onClose={closeDialog}
+        />
+      )}
+      {selection && selection !== 'all' && (
+        <TargetDialog
+          title={MUSCLES[selection].name}
+          band={targets[selection]}
+          onSave={band => saveBand([selection], band) && closeDialog()}
+          onClose={closeDialog}
+        />
+      )}
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: layout.screenPadding },
+  header: { paddingBottom: layout.cardGap },
+});
