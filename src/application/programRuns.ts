@@ -1,12 +1,11 @@
 import { getProgramTemplate } from '@/content/programs/programTemplates';
 import { toLocalDate, type LocalDate } from '@/domain/calendar';
 import { upsertById } from '@/domain/collections';
-import { comparePositions } from '@/domain/program';
 import {
   abandonActiveRun,
   advanceRun,
   findActiveRun,
-  getRunPosition,
+  isCurrentDayWorkout,
   type ProgramRun,
 } from '@/domain/programRun';
 import type { FinishedWorkout } from '@/domain/workout';
@@ -49,9 +48,9 @@ export function leaveProgram(application: Application): void {
 export function skipProgramDay(application: Application, run: ProgramRun): () => void {
   const { stores } = application;
   saveRun(stores, advanceRun(run, getProgramTemplate(run.templateId), getToday(application)));
-  const textAfterSkip = JSON.stringify(stores.programRuns.getValue());
+  const runsAfterSkip = stores.programRuns.getValue();
   return () => {
-    if (JSON.stringify(stores.programRuns.getValue()) === textAfterSkip) {
+    if (stores.programRuns.getValue() === runsAfterSkip) {
       saveRun(stores, run);
     }
   };
@@ -60,11 +59,7 @@ export function skipProgramDay(application: Application, run: ProgramRun): () =>
 /** Does nothing unless `workout` is the current day of the active run, so a repeat never advances. */
 export function advanceRunOfWorkout(stores: Stores, workout: FinishedWorkout): void {
   const run = findActiveRun(stores.programRuns.getValue());
-  if (
-    run?.id === workout.programRunId &&
-    workout.programPosition &&
-    comparePositions(workout.programPosition, getRunPosition(run)) === 0
-  ) {
+  if (run && isCurrentDayWorkout(run, workout)) {
     saveRun(stores, advanceRun(run, getProgramTemplate(run.templateId), workout.localDate));
   }
 }

@@ -32,3 +32,13 @@ export function findMuscleCautions(muscleId: MuscleId, injuries: readonly Injury
     NEARBY_MUSCLES[injury.area].includes(muscleId),
   );
 }
+
+/** Returns the distinct `exercises` that may aggravate an active injury. */
+export function listCautionedExercises<Item extends ExerciseDefinition>(
+  exercises: readonly Item[],
+  injuries: readonly Injury[],
+): Item[] {
+  return [...new Set(exercises)].filter(
+    exercise => findExerciseCautions(exercise, injuries).length > 0,
+  );
+}

@@ -18,6 +18,8 @@ export type ProgramTemplate = {
   goal: 'hypertrophy' | 'strength';
   level: 'beginner' | 'intermediate';
   equipment: readonly Equipment[];
+  /** The exercise whose picture represents the program. */
+  coverExerciseId: string;
   daysPerWeek: number;
   weeks: readonly ProgramWeek[];
 };
@@ -43,11 +45,6 @@ export function getProgramDay(template: ProgramTemplate, position: ProgramPositi
 
 export function countProgramDays(template: ProgramTemplate): number {
   return template.weeks.length * template.daysPerWeek;
-}
-
-/** Orders positions from first to last. */
-export function comparePositions(first: ProgramPosition, second: ProgramPosition): number {
-  return first.week - second.week || first.day - second.day;
 }
 
 export function countWeeklySets(week: ProgramWeek, getExercise: ExerciseLookup): PerMuscle<number> {

@@ -5,7 +5,7 @@ import {
   type ExerciseSwaps,
   type ProgramTemplate,
 } from './program';
-import type { ProgramPosition } from './workout';
+import type { ProgramPosition, Workout } from './workout';
 import type { WorkoutPlan } from './workoutPlan';
 
 export type ProgramRun = {
@@ -29,6 +29,26 @@ export function findActiveRun(runs: readonly ProgramRun[]): ProgramRun | undefin
 
 export function getRunPosition(run: ProgramRun): ProgramPosition {
   return { week: run.currentWeek, day: run.currentDay };
+}
+
+export type DayStatus = 'past' | 'current' | 'future';
+
+/** A past day was either finished or skipped. */
+export function getDayStatus(run: ProgramRun, position: ProgramPosition): DayStatus {
+  const order = position.week - run.currentWeek || position.day - run.currentDay;
+  if (order === 0) {
+    return 'current';
+  }
+  return order < 0 ? 'past' : 'future';
+}
+
+export function isCurrentDayWorkout(run: ProgramRun, workout: Workout): boolean {
+  const { programRunId, programPosition } = workout;
+  return (
+    programRunId === run.id &&
+    programPosition !== null &&
+    getDayStatus(run, programPosition) === 'current'
+  );
 }
 
 /** Returns the fraction of the days of `template` that precede the current day of `run`. */

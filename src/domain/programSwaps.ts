@@ -39,3 +39,18 @@ export function setExerciseSwap(
   const entries = Object.entries({ ...swaps, [templateExerciseId]: replacementId });
   return Object.fromEntries(entries.filter(([fromId, toId]) => fromId !== toId));
 }
+
+/** Returns the exercises that share a day with `templateExerciseId`, which a swap would duplicate. */
+export function listSwapExclusions(
+  template: ProgramTemplate,
+  swaps: ExerciseSwaps,
+  templateExerciseId: string,
+): string[] {
+  const exerciseIds = template.weeks
+    .flatMap(week => week.days)
+    .map(day => day.exercises.map(planned => planned.exerciseId))
+    .filter(dayExerciseIds => dayExerciseIds.includes(templateExerciseId))
+    .flat()
+    .filter(exerciseId => exerciseId !== templateExerciseId);
+  return [...new Set(exerciseIds.map(exerciseId => swaps[exerciseId] ?? exerciseId))];
+}

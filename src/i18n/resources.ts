@@ -1,5 +1,7 @@
 import { common, failure, tabs, validation } from './en/common';
 import { healthImport, injuries, me, samples, volumeTargets } from './en/me';
+import { hiit } from './en/hiit';
+import { injuries, me } from './en/me';
 import { library } from './en/library';
 import { log, periods, records } from './en/log';
 import { privacy } from './en/privacy';
@@ -11,6 +13,7 @@ export const englishStrings = {
   common,
   failure,
   healthImport,
+  hiit,
   injuries,
   me,
   library,

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { HiitClockScreen } from '@/features/hiit-clock/HiitClockScreen';
 import { WorkoutDetailScreen } from '@/screens/log/WorkoutDetailScreen';
 import { WorkoutSummaryScreen } from '@/screens/log/WorkoutSummaryScreen';
 import { InjuryEditorScreen } from '@/screens/me/injuries/InjuryEditorScreen';
@@ -7,6 +8,10 @@ import { PrivacyScreen } from '@/screens/me/privacy/PrivacyScreen';
 import { HealthSamplesScreen } from '@/screens/me/samples/HealthSamplesScreen';
 import { SampleEditorScreen } from '@/screens/me/samples/SampleEditorScreen';
 import { VolumeTargetsScreen } from '@/screens/me/targets/VolumeTargetsScreen';
+import { HiitCircuitEditorScreen } from '@/screens/train/hiit/HiitCircuitEditorScreen';
+import { HiitCircuitsScreen } from '@/screens/train/hiit/HiitCircuitsScreen';
+import { ProgramDetailScreen } from '@/screens/train/programs/ProgramDetailScreen';
+import { ProgramsScreen } from '@/screens/train/programs/ProgramsScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -24,6 +29,15 @@ export function RootNavigator(): ReactElement {
       {/* Session builder and routines */}
 
       {/* Programs and HIIT */}
+      <Stack.Screen name="Programs" component={ProgramsScreen} />
+      <Stack.Screen name="ProgramDetail" component={ProgramDetailScreen} />
+      <Stack.Screen name="HiitCircuits" component={HiitCircuitsScreen} />
+      <Stack.Screen name="HiitCircuitEditor" component={HiitCircuitEditorScreen} />
+      <Stack.Screen
+        name="HiitClock"
+        component={HiitClockScreen}
+        options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+      />
 
       {/* Runner */}
 

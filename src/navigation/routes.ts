@@ -7,6 +7,7 @@ import type { LocalDate } from '@/domain/calendar';
 import type { Focus } from '@/domain/focus';
 import type { HealthMetric, HealthSample } from '@/domain/healthSample';
 import type { Injury } from '@/domain/injury';
+import type { HiitCircuit } from '@/domain/hiitCircuit';
 import type { MuscleId } from '@/domain/muscle';
 import type { BuilderInputs } from '@/domain/session-builder/builderInputs';
 import type { RoutineDraft, WorkoutPlan } from '@/domain/workoutPlan';
@@ -41,6 +42,8 @@ export type StackRoutes = {
   Programs: undefined;
   ProgramDetail: { templateId: string };
   HiitCircuits: undefined;
+  HiitCircuitEditor: { circuitId: string } | undefined;
+  HiitClock: { circuit: HiitCircuit };
 
   // Runner
   Runner: undefined;

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ExerciseThumbnail } from '@/components/exercise/ExerciseThumbnail';
-import { findExerciseCautions } from '@/domain/cautions';
+import { listCautionedExercises } from '@/domain/cautions';
 import { getProgramWeek } from '@/domain/program';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStoreValue } from '@/hooks/useStoreValue';
@@ -41,9 +41,7 @@ export function ActiveProgramCard({ programDay }: ActiveProgramCardProps): React
 
   const week = getProgramWeek(template, run.currentWeek);
   const exercises = day.exercises.map(planned => getExercise(planned.exerciseId));
-  const cautionCount = exercises.filter(
-    exercise => findExerciseCautions(exercise, injuries).length > 0,
-  ).length;
+  const cautionCount = listCautionedExercises(exercises, injuries).length;
 
   return (
     <Card variant="inverse" gap="md">

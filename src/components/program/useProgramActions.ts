@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { skipProgramDay } from '@/application/programRuns';
 import { useSave } from '@/components/useSave';
-import { comparePositions } from '@/domain/program';
-import { getRunPosition, planProgramDay } from '@/domain/programRun';
+import { isCurrentDayWorkout, planProgramDay } from '@/domain/programRun';
 import type { ProgramPosition } from '@/domain/workout';
 import { useApplication } from '@/hooks/useApplication';
 import { useStoreSelector } from '@/hooks/useStoreValue';
@@ -26,10 +25,7 @@ export function useProgramActions(programDay: TodayProgramDay): ProgramActions {
   const save = useSave();
   const isInProgress = useStoreSelector(
     'activeWorkout',
-    ({ workout }) =>
-      workout?.programRunId === run.id &&
-      workout.programPosition !== null &&
-      comparePositions(workout.programPosition, getRunPosition(run)) === 0,
+    ({ workout }) => workout !== null && isCurrentDayWorkout(run, workout),
   );
 
   function skipDay(): void {

@@ -9,6 +9,7 @@ export const BODYWEIGHT_ONLY = defineProgram({
   goal: 'hypertrophy',
   level: 'beginner',
   equipment: ['bodyweight'],
+  coverExerciseId: 'pull-up',
   daysPerWeek: 3,
   phases: SIX_WEEK_PHASES,
   rotation: [

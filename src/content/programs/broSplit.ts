@@ -8,6 +8,7 @@ export const BRO_SPLIT = defineProgram({
   goal: 'hypertrophy',
   level: 'intermediate',
   equipment: ['barbell', 'dumbbell', 'machine', 'cable', 'bodyweight'],
+  coverExerciseId: 'ez-bar-curl',
   daysPerWeek: 5,
   phases: EIGHT_WEEK_PHASES,
   rotation: [

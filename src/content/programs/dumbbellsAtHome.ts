@@ -8,6 +8,7 @@ export const DUMBBELLS_AT_HOME = defineProgram({
   goal: 'hypertrophy',
   level: 'beginner',
   equipment: ['dumbbell', 'bodyweight'],
+  coverExerciseId: 'dumbbell-shoulder-press',
   daysPerWeek: 4,
   phases: SIX_WEEK_PHASES,
   rotation: [

@@ -10,6 +10,7 @@ export const FIVE_BY_FIVE = defineProgram({
   goal: 'strength',
   level: 'beginner',
   equipment: ['barbell'],
+  coverExerciseId: 'barbell-deadlift',
   daysPerWeek: 3,
   phases: [
     'base',

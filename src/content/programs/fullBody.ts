@@ -8,6 +8,7 @@ export const FULL_BODY = defineProgram({
   goal: 'hypertrophy',
   level: 'beginner',
   equipment: ['barbell', 'dumbbell', 'machine', 'cable'],
+  coverExerciseId: 'barbell-back-squat',
   daysPerWeek: 3,
   phases: SIX_WEEK_PHASES,
   rotation: [

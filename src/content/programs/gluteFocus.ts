@@ -9,6 +9,7 @@ export const GLUTE_FOCUS = defineProgram({
   goal: 'hypertrophy',
   level: 'intermediate',
   equipment: ['barbell', 'dumbbell', 'machine', 'cable', 'bodyweight'],
+  coverExerciseId: 'barbell-hip-thrust',
   daysPerWeek: 4,
   phases: EIGHT_WEEK_PHASES,
   rotation: [

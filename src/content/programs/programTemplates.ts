@@ -19,12 +19,8 @@ export const PROGRAM_TEMPLATES: readonly ProgramTemplate[] = [
   GLUTE_FOCUS,
 ];
 
-export function findProgramTemplate(templateId: string): ProgramTemplate | undefined {
-  return PROGRAM_TEMPLATES.find(template => template.id === templateId);
-}
-
 export function getProgramTemplate(templateId: string): ProgramTemplate {
-  const template = findProgramTemplate(templateId);
+  const template = PROGRAM_TEMPLATES.find(({ id }) => id === templateId);
   if (!template) {
     throw new RangeError(`templateId must name a bundled program, received "${templateId}"`);
   }

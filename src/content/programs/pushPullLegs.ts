@@ -8,6 +8,7 @@ export const PUSH_PULL_LEGS = defineProgram({
   goal: 'hypertrophy',
   level: 'intermediate',
   equipment: ['barbell', 'dumbbell', 'machine', 'cable', 'bodyweight'],
+  coverExerciseId: 'barbell-row',
   daysPerWeek: 6,
   phases: EIGHT_WEEK_PHASES,
   rotation: [

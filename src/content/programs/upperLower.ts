@@ -8,6 +8,7 @@ export const UPPER_LOWER = defineProgram({
   goal: 'hypertrophy',
   level: 'intermediate',
   equipment: ['barbell', 'dumbbell', 'machine', 'cable', 'bodyweight'],
+  coverExerciseId: 'barbell-bench-press',
   daysPerWeek: 4,
   phases: EIGHT_WEEK_PHASES,
   rotation: [

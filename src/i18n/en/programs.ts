@@ -1,6 +1,5 @@
 export const programs = {
   title: 'Programs',
-  caption: 'Plans that run for weeks',
   detailTitle: 'Program',
   allPrograms: 'All programs',
   goal: { hypertrophy: 'Muscle', strength: 'Strength' },
@@ -10,7 +9,7 @@ export const programs = {
     base: 'Learn the movements and stop about three reps short of failure.',
     build: 'Push harder, to about two reps short of failure.',
     peak: 'Your hardest sets. Stop one rep short of failure, and rest longer.',
-    deload: 'Fewer sets and about 20% less effort, so that you recover.',
+    deload: 'Half the sets, well short of failure, so that you recover.',
   },
   daysPerWeek: '{{days}} days a week',
   weekCount: '{{weeks}} weeks',
@@ -45,11 +44,11 @@ export const programs = {
   startProgram: 'Start program',
   abandonTitle: 'Abandon {{name}}?',
   abandonMessage:
-    'Only one program can be active. You are in week {{week}} of {{name}}, and its logged workouts stay.',
+    'Only one program can be active. You are in week {{week}}, and the workouts you logged will stay.',
   abandonConfirm: 'Abandon and start',
   cautionCount_one: '{{count}} exercise may aggravate an injury',
   cautionCount_other: '{{count}} exercises may aggravate an injury',
-  cautionMessage: 'A swap applies to every week of the program.',
+  cautionMessage: 'Tap the arrows beside an exercise to swap it. A swap applies to every week.',
   review: 'Review',
   swap: 'Swap {{name}}',
   swappedFrom: 'instead of {{name}}',
@@ -58,10 +57,11 @@ export const programs = {
   weeklySetsNote:
     'The shaded band is your weekly target. A set counts as half for a muscle that assists.',
   about: 'About this program',
+  schedule: 'Schedule',
   progression: 'How to progress',
   equipment: 'Equipment',
   completedLabel: 'Program complete',
-  completedOn: 'Completed {{date}}',
+  completed: 'Completed',
   completedMessage: 'You reached the end of all {{weeks}} weeks.',
   chooseNext: 'Choose your next program',
 } as const;

@@ -2,11 +2,14 @@ import { DateTimePicker } from '@expo/ui/community/datetime-picker';
 import type { LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/ListRow';
 import { Dialog } from '@/ui/overlays/Dialog';
 import { useTheme } from '@/ui/theme/useTheme';
 
 type DateTimeFieldProps = {
+  /** `button` is a pill that shows only the value, for a footer. */
+  variant?: 'row' | 'button';
   label: string;
   icon?: LucideIcon;
   mode: 'date' | 'time';
@@ -20,8 +23,9 @@ type DateTimeFieldProps = {
   cancelLabel: string;
 };
 
-/** A ListRow that opens the system's date or time picker. */
+/** A ListRow or a Button that opens the system's date or time picker. */
 export function DateTimeField({
+  variant = 'row',
   label,
   icon,
   mode,
@@ -51,6 +55,7 @@ export function DateTimeField({
     onChange(maximumDate && date > maximumDate ? maximumDate : date);
   }
 
+  const triggerProps = { icon, 'aria-label': `${label}, ${formattedValue}`, onPress: openPicker };
   const pickerProps = {
     testID: 'date-time-picker',
     mode,
@@ -60,13 +65,11 @@ export function DateTimeField({
   };
   return (
     <>
-      <ListRow
-        title={label}
-        icon={icon}
-        value={formattedValue}
-        aria-label={`${label}, ${formattedValue}`}
-        onPress={openPicker}
-      />
+      {variant === 'row' ? (
+        <ListRow title={label} value={formattedValue} {...triggerProps} />
+      ) : (
+        <Button label={formattedValue} variant="secondary" {...triggerProps} />
+      )}
       {/* Android's picker is a dialog that opens on mount; the iOS picker is an inline view. */}
       {Platform.OS === 'android' ? (
         isOpen && (

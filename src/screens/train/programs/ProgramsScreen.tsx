@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActiveProgramCard } from '@/components/program/ActiveProgramCard';
+import { PROGRAM_TEMPLATES } from '@/content/programs/programTemplates';
+import { useTodayProgramDay } from '@/hooks/useTodayProgramDay';
+import type { ScreenProps } from '@/navigation/routes';
+import { DetailScreen } from '@/ui/layout/DetailScreen';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { ProgramListCard } from './ProgramListCard';
+
+export function ProgramsScreen({ navigation }: ScreenProps<'Programs'>): ReactElement {
+  const { t } = useTranslation();
+  const programDay = useTodayProgramDay();
+  return (
+    <DetailScreen
+      title={t('programs.title')}
+      backLabel={t('common.back')}
+      onBack={() => navigation.goBack()}
+    >
+      {programDay && (
+        <>
+          <ActiveProgramCard programDay={programDay} />
+          <SectionHeader title={t('programs.allPrograms')} />
+        </>
+      )}
+      {PROGRAM_TEMPLATES.map(template => (
+        <ProgramListCard
+          key={template.id}
+          template={template}
+          onPress={() => navigation.navigate('ProgramDetail', { templateId: template.id })}
+        />
+      ))}
+    </DetailScreen>
+  );
+}
