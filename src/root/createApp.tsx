@@ -1,5 +1,6 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ComponentType, ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -13,8 +14,12 @@ import { ErrorBoundary } from './ErrorBoundary';
 
 /** The only composition point: returns the root component, running on `services`. */
 export function createApp(services: Services): ComponentType {
+  void SplashScreen.preventAutoHideAsync();
   return function App(): ReactElement | null {
     const areFontsReady = useAppFonts();
+    useEffect(() => {
+      if (areFontsReady) SplashScreen.hide();
+    }, [areFontsReady]);
     if (!areFontsReady) {
       return null;
     }
