@@ -24,7 +24,7 @@ export function getFrameLabel(animation: Animation, frame: Frame): string {
 }
 
 /** Measures reach and joint angles, which need no skin. */
-export function measureSkeleton(rig: Rig, solved: SolvedPose): Measurement[] {
+function measureSkeleton(rig: Rig, solved: SolvedPose): Measurement[] {
   const reaches = solved.targetLimbs.map((name): Measurement => {
     const { reached, errorCm } = measureReach(rig, solved, name);
     const hint = `nearest reachable target ${formatPoint(reached)}`;

@@ -10,10 +10,7 @@ type Contact = { depthCm: number; vertex: number };
 
 export type BoundedCluster = VertexCluster & { center: Vector3; radius: number };
 
-export function boundClusters(
-  clusters: VertexCluster[],
-  positions: Float64Array,
-): BoundedCluster[] {
+function boundClusters(clusters: VertexCluster[], positions: Float64Array): BoundedCluster[] {
   const point = new Vector3();
   return clusters.map(({ vertices, isGripping }) => {
     const center = readVector(positions, vertices[0]);
@@ -29,7 +26,7 @@ export function boundClusters(
 }
 
 /** Returns the vertex that is deepest in `solids`; a negative depth is the smallest gap. */
-export function findDeepestVertex(
+function findDeepestVertex(
   solids: Solid[],
   positions: Float64Array,
   clusters: BoundedCluster[],

@@ -36,7 +36,7 @@ export function getAxis(matrix: Matrix4, axisIndex: number): Vector3 {
   return new Vector3().setFromMatrixColumn(matrix, axisIndex);
 }
 
-export function getSidedTransforms(
+function getSidedTransforms(
   rig: Rig,
   view: SideView,
   handShape: ArmPose['handShape'],

@@ -31,7 +31,7 @@ export type SolvedPose = {
   targetLimbs: LimbName[];
 };
 
-export const LIMB_NAMES: readonly LimbName[] = ['leftArm', 'rightArm', 'leftLeg', 'rightLeg'];
+const LIMB_NAMES: readonly LimbName[] = ['leftArm', 'rightArm', 'leftLeg', 'rightLeg'];
 
 type LimbSolver = (name: LimbName, torso: SideView) => BoneRotations;
 

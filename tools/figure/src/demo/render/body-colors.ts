@@ -10,7 +10,7 @@ type BodyRegion = keyof typeof RENDER_SETTINGS.bodyColors;
 const SECONDARY_SCORE_THRESHOLD = 30;
 const OUTSIDE_SHORTS_CM = -10;
 
-export function getBodyRegion(muscleId: MuscleId | null, scores: MuscleScores): BodyRegion {
+function getBodyRegion(muscleId: MuscleId | null, scores: MuscleScores): BodyRegion {
   if (muscleId === null) return 'skin';
   const score = scores[muscleId] ?? 0;
   if (score >= PRIMARY_SCORE_THRESHOLD) return 'primary';
