@@ -1,8 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 
 type DiscardPrompt = {
   /** Render it in the screen. */
@@ -13,7 +12,6 @@ type DiscardPrompt = {
 
 /** Asks before a close button, a swipe or Android's back button drops unsaved changes. */
 export function useDiscardPrompt(hasChanges: boolean): DiscardPrompt {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isLeavingRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
@@ -25,11 +23,8 @@ export function useDiscardPrompt(hasChanges: boolean): DiscardPrompt {
 
   return {
     discardDialog: (
-      <ConfirmDialog
+      <DiscardDialog
         visible={blockedAction !== undefined}
-        title={t('common.discardTitle')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
         onClose={() => setBlockedAction(undefined)}
         onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
       />

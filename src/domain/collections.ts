@@ -45,3 +45,8 @@ export function insertAt<Item>(items: readonly Item[], index: number, item: Item
 export function compareKeys(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
 }
+
+/** Removes `item` from `items`, or appends it when it is absent. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
+}

@@ -98,6 +98,19 @@ export function createSet(id: string, values: SetValues): SetEntry {
   };
 }
 
+/** Converts `values` between timed and counted when they differ from what `exercise` measures. */
+export function conformSetValues<Values extends SetValues>(
+  values: Values,
+  exercise: Exercise,
+): Values {
+  if (exercise.measurement === 'duration') {
+    return values.durationSec === null
+      ? { ...values, reps: 1, durationSec: DEFAULT_DURATION_SEC }
+      : values;
+  }
+  return { ...values, durationSec: null };
+}
+
 /**
  * Returns the values for the rows of `planned`: the previous warm-up sets, then `setCount` working
  * sets that repeat the previous ones in order. The last previous set fills any further rows.
@@ -123,5 +136,5 @@ export function prefillSets(
     { length: planned.setCount },
     (_, index) => workingSets[index] ?? workingSets.at(-1) ?? firstTimeValues,
   );
-  return [...warmUpSets, ...workingValues];
+  return [...warmUpSets, ...workingValues].map(values => conformSetValues(values, exercise));
 }

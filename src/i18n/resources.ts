@@ -2,7 +2,7 @@ import { common, failure, tabs, validation } from './en/common';
 import { healthImport, injuries, me, samples, volumeTargets } from './en/me';
 import { hiit } from './en/hiit';
 import { injuries, me } from './en/me';
-import { library } from './en/library';
+import { customExercise, exerciseDetail, exerciseHistory, library } from './en/library';
 import { log, periods, records } from './en/log';
 import { privacy } from './en/privacy';
 import { programs } from './en/programs';
@@ -16,6 +16,9 @@ export const englishStrings = {
   hiit,
   injuries,
   me,
+  customExercise,
+  exerciseDetail,
+  exerciseHistory,
   library,
   log,
   periods,

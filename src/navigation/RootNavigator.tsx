@@ -12,6 +12,9 @@ import { HiitCircuitEditorScreen } from '@/screens/train/hiit/HiitCircuitEditorS
 import { HiitCircuitsScreen } from '@/screens/train/hiit/HiitCircuitsScreen';
 import { ProgramDetailScreen } from '@/screens/train/programs/ProgramDetailScreen';
 import { ProgramsScreen } from '@/screens/train/programs/ProgramsScreen';
+import { ExerciseDetailScreen } from '@/screens/library/ExerciseDetailScreen';
+import { ExerciseHistoryScreen } from '@/screens/library/ExerciseHistoryScreen';
+import { LibraryScreen } from '@/screens/library/LibraryScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -25,6 +28,9 @@ export function RootNavigator(): ReactElement {
       {/* Map */}
 
       {/* Library */}
+      <Stack.Screen name="Library" component={LibraryScreen} />
+      <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
+      <Stack.Screen name="ExerciseHistory" component={ExerciseHistoryScreen} />
 
       {/* Session builder and routines */}
 

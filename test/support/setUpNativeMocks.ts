@@ -36,3 +36,11 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 
 // A host element that keeps its props, so that a test can fire `valueChange` on it.
 jest.mock('@expo/ui/community/datetime-picker', () => ({ DateTimePicker: 'DateTimePicker' }));
+
+// Only Metro implements require.context. This lists the same directory, with the same keys.
+jest.mock('@/components/exercise/pictureContext', () => {
+  const { readdirSync } = jest.requireActual('node:fs');
+  const paths = readdirSync(`${__dirname}/../../assets`, { recursive: true });
+  const keys = () => paths.map(path => `./${path}`);
+  return { pictureContext: Object.assign(key => ({ uri: key }), { keys }) };
+});

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listRecentExercises } from '@/application/recentExercises';
+import { toggleItem } from '@/domain/collections';
 import type { Exercise } from '@/domain/exercise';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { Button } from '@/ui/Button';
@@ -8,9 +9,8 @@ import { ModalScreen } from '@/ui/layout/ModalScreen';
 import { PageModal } from '@/ui/overlays/PageModal';
 import { ExerciseBrowser } from './ExerciseBrowser';
 import type { ExerciseSection } from './ExerciseList';
-import { ExerciseRow } from './ExerciseRow';
-import { formatExerciseSummary } from './formatExerciseSummary';
 import { SelectionMark } from './SelectionMark';
+import { useExerciseBrowser } from './useExerciseBrowser';
 
 type PickerPageProps = {
   onClose: () => void;
@@ -29,10 +29,11 @@ function PickerPage({ onClose, onPick }: PickerPageProps): ReactElement {
     [history, getExercise],
   );
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
+  const browser = useExerciseBrowser({ onCreate: toggleExercise });
   const selection = selectedIds.map(getExercise).filter(exercise => !exercise.isArchived);
 
   function toggleExercise({ id }: Exercise) {
-    setSelectedIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]));
+    setSelectedIds(ids => toggleItem(ids, id));
   }
 
   function confirmSelection() {
@@ -57,6 +58,7 @@ function PickerPage({ onClose, onPick }: PickerPageProps): ReactElement {
       title={t('library.picker.title')}
       closeLabel={t('common.close')}
       onClose={onClose}
+      actions={browser.createButton}
       scroll={false}
       footer={
         <Button
@@ -72,16 +74,13 @@ function PickerPage({ onClose, onPick }: PickerPageProps): ReactElement {
     >
       <ExerciseBrowser
         arrangeSections={arrangeSections}
-        renderRow={exercise => (
-          <ExerciseRow
-            exercise={exercise}
-            subtitle={formatExerciseSummary(exercise)}
-            role="checkbox"
-            aria-checked={selectedIds.includes(exercise.id)}
-            trailing={<SelectionMark isSelected={selectedIds.includes(exercise.id)} />}
-            onPress={() => toggleExercise(exercise)}
-          />
-        )}
+        browser={browser}
+        getRowProps={exercise => ({
+          role: 'checkbox',
+          'aria-checked': selectedIds.includes(exercise.id),
+          trailing: <SelectionMark isSelected={selectedIds.includes(exercise.id)} />,
+          onPress: () => toggleExercise(exercise),
+        })}
       />
     </ModalScreen>
   );

@@ -1,7 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EQUIPMENT, type Equipment, type Exercise } from '@/domain/exercise';
+import type { Equipment, Exercise } from '@/domain/exercise';
 import { rankAlternatives } from '@/domain/exerciseAlternatives';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { Icon } from '@/ui/Icon';
@@ -9,15 +9,14 @@ import { ModalScreen } from '@/ui/layout/ModalScreen';
 import { PageModal } from '@/ui/overlays/PageModal';
 import { ExerciseBrowser } from './ExerciseBrowser';
 import type { ExerciseSection } from './ExerciseList';
-import { ExerciseRow } from './ExerciseRow';
-import { formatExerciseSummary } from './formatExerciseSummary';
+import { useExerciseBrowser } from './useExerciseBrowser';
 
 type ExerciseSwapModalProps = {
   /** The exercise to replace. The modal is visible while it is set. */
   exercise: Exercise | undefined;
   /** Exercises that are not offered, such as the others of the session. */
   excludedIds?: readonly string[];
-  /** Limits the alternatives, and not the search. */
+  /** Limits the alternatives, and not the search. Defaults to the builder's last equipment. */
   equipment?: readonly Equipment[];
   onClose: () => void;
   /** Called after `onClose`. */
@@ -27,20 +26,22 @@ type ExerciseSwapModalProps = {
 function SwapPage({
   exercise,
   excludedIds = [],
-  equipment = EQUIPMENT,
+  equipment,
   onClose,
   onPick,
 }: ExerciseSwapModalProps): ReactElement | null {
   const { t } = useTranslation();
   const injuries = useStoreValue('injuries');
   const preferences = useStoreValue('exercisePreferences');
+  const builderInputs = useStoreValue('builderInputs');
+  const browser = useExerciseBrowser();
   // `exercise` is already undefined while the modal slides out.
   const [initialExercise] = useState(exercise);
   const original = exercise ?? initialExercise;
   if (!original) return null;
 
   const arrangeSections = (catalogSection: ExerciseSection): ExerciseSection[] => {
-    const criteria = { equipment, injuries, preferences };
+    const criteria = { equipment: equipment ?? builderInputs.equipment, injuries, preferences };
     const exercises = rankAlternatives(original, catalogSection.exercises, criteria);
     return exercises.length > 0
       ? [{ title: t('library.swap.alternatives'), caption: t('library.swap.order'), exercises }]
@@ -58,19 +59,17 @@ function SwapPage({
       caption={original.name}
       closeLabel={t('common.close')}
       onClose={onClose}
+      actions={browser.createButton}
       scroll={false}
     >
       <ExerciseBrowser
         isListed={({ id }) => id !== original.id && !excludedIds.includes(id)}
         arrangeSections={arrangeSections}
-        renderRow={replacement => (
-          <ExerciseRow
-            exercise={replacement}
-            subtitle={formatExerciseSummary(replacement)}
-            trailing={<Icon icon={ArrowLeftRight} color="textSecondary" size={18} />}
-            onPress={() => pickExercise(replacement)}
-          />
-        )}
+        browser={browser}
+        getRowProps={replacement => ({
+          trailing: <Icon icon={ArrowLeftRight} color="textSecondary" size={18} />,
+          onPress: () => pickExercise(replacement),
+        })}
       />
     </ModalScreen>
   );

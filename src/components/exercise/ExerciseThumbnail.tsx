@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
-import { BodyThumbnail } from '@/components/body/BodyThumbnail';
-import { listPrimaryMuscleIds, type Exercise } from '@/domain/exercise';
+import type { Exercise } from '@/domain/exercise';
+import { size as sizes } from '@/ui/theme/tokens';
+import { ExercisePicture } from './ExercisePicture';
 
 type ExerciseThumbnailProps = { exercise: Exercise; size?: number };
 
-export function ExerciseThumbnail({ exercise, size }: ExerciseThumbnailProps): ReactElement {
-  return <BodyThumbnail primaryMuscles={listPrimaryMuscleIds(exercise)} size={size} />;
+export function ExerciseThumbnail({
+  exercise,
+  size = sizes.thumbnail,
+}: ExerciseThumbnailProps): ReactElement {
+  return <ExercisePicture exercise={exercise} kind="thumbnail" size={size} />;
 }

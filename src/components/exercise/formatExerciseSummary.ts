@@ -1,11 +1,13 @@
 import { MUSCLES } from '@/content/muscles';
 import { listPrimaryMuscleIds, type Exercise } from '@/domain/exercise';
-import { formatEquipment, formatExerciseKind, joinDetails } from '@/i18n/formatTraining';
+import { formatEquipment, joinDetails } from '@/i18n/formatTraining';
+import { i18n } from '@/i18n/i18n';
 
-/** Returns `Quads, Glutes · Barbell`, or the type for an exercise that has no primary muscle. */
+/** Returns `Quads, Glutes · Barbell`. */
 export function formatExerciseSummary(exercise: Exercise): string {
   const muscleNames = listPrimaryMuscleIds(exercise).map(muscleId => MUSCLES[muscleId].name);
-  return muscleNames.length > 0
-    ? joinDetails([muscleNames.join(', '), formatEquipment(exercise)])
-    : formatExerciseKind(exercise);
+  return joinDetails([
+    muscleNames.join(', ') || i18n.t('customExercise.incompleteTitle'),
+    formatEquipment(exercise),
+  ]);
 }

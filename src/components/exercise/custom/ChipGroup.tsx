@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Chip } from '@/ui/Chip';
+import { Row } from '@/ui/layout/Row';
+import { Stack } from '@/ui/layout/Stack';
+import { SectionHeader } from '@/ui/SectionHeader';
+
+type ChipGroupProps<Value> = {
+  title: string;
+  caption?: string;
+  role: 'checkbox' | 'radio';
+  options: readonly Value[];
+  formatOption: (value: Value) => string;
+  /** Tells apart groups that offer the same options. */
+  formatAccessibleName?: (value: Value) => string;
+  selectedValues: readonly Value[];
+  onPress: (value: Value) => void;
+};
+
+export function ChipGroup<Value extends string>({
+  title,
+  caption,
+  role,
+  options,
+  formatOption,
+  formatAccessibleName = formatOption,
+  selectedValues,
+  onPress,
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <Stack gap="xs">
+      <SectionHeader variant="label" title={title} caption={caption} />
+      <Row
+        wrap
+        role={role === 'radio' ? 'radiogroup' : 'group'}
+        aria-label={title}
+        style={styles.chips}
+      >
+        {options.map(option => (
+          <Chip
+            key={option}
+            role={role}
+            label={formatOption(option)}
+            aria-label={formatAccessibleName(option)}
+            selected={selectedValues.includes(option)}
+            onPress={() => onPress(option)}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { ExerciseBrowser } from '@/components/exercise/ExerciseBrowser';
+import { useExerciseBrowser } from '@/components/exercise/useExerciseBrowser';
+import type { ScreenProps } from '@/navigation/routes';
+import { DetailScreen } from '@/ui/layout/DetailScreen';
+import { ArchiveButton } from './components/ArchiveButton';
+
+export function LibraryScreen({ navigation, route }: ScreenProps<'Library'>): ReactElement {
+  const { t } = useTranslation();
+  const browser = useExerciseBrowser({ initialMuscleId: route.params?.muscleId });
+
+  function openExercise(exerciseId: string) {
+    Keyboard.dismiss();
+    navigation.navigate('ExerciseDetail', { exerciseId });
+  }
+
+  return (
+    <DetailScreen
+      title={t('library.title')}
+      backLabel={t('common.back')}
+      onBack={() => navigation.goBack()}
+      actions={
+        <>
+          <ArchiveButton />
+          {browser.createButton}
+        </>
+      }
+      scroll={false}
+    >
+      <ExerciseBrowser
+        browser={browser}
+        getRowProps={exercise => ({ onPress: () => openExercise(exercise.id) })}
+      />
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Exercise } from '@/domain/exercise';
+import type { PersonalRecord } from '@/domain/records';
+import { useToday } from '@/hooks/useToday';
+import { useWeightUnit } from '@/hooks/useWeightUnit';
+import { formatDate } from '@/i18n/formatDates';
+import { formatSet, joinDetails, toRecordQuantity } from '@/i18n/formatTraining';
+import { Card } from '@/ui/Card';
+import { Row } from '@/ui/layout/Row';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { Stat } from '@/ui/Stat';
+import { Text } from '@/ui/Text';
+
+type RecordCardsProps = {
+  exercise: Exercise;
+  records: readonly PersonalRecord[];
+  onOpen: (workoutId: string) => void;
+};
+
+export function RecordCards({ exercise, records, onOpen }: RecordCardsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const unit = useWeightUnit(exercise.id);
+  const today = useToday();
+  if (records.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader variant="label" title={t('exerciseHistory.records')} />
+      <Row wrap align="stretch">
+        {records.map((record, index) => {
+          const isLeading = index === 0;
+          const hasLoad = record.kind !== 'maxDuration' && record.weightKg > 0;
+          return (
+            <Card
+              key={record.kind}
+              variant={isLeading ? 'inverse' : 'surface'}
+              gap="xs"
+              style={isLeading ? styles.leading : styles.other}
+              onPress={() => onOpen(record.workoutId)}
+            >
+              <Text
+                variant="label"
+                uppercase
+                color={isLeading ? 'textInverseSecondary' : 'textSecondary'}
+              >
+                {t(`terms.recordKind.${record.kind}`)}
+              </Text>
+              <Stat
+                {...toRecordQuantity(record.kind, record.value, unit)}
+                size={isLeading ? 'large' : 'medium'}
+                onInverse={isLeading}
+                caption={joinDetails([
+                  hasLoad &&
+                    formatSet({ ...record, durationSec: null }, exercise.measurement, unit),
+                  formatDate(record.date, today, 'short'),
+                ])}
+              />
+            </Card>
+          );
+        })}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  leading: { width: '100%' },
+  other: { flex: 1 },
+});
