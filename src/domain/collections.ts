@@ -50,3 +50,12 @@ export function compareKeys(first: string, second: string): number {
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter(other => other !== item) : [...items, item];
 }
+
+/** A tie goes to the earlier item. */
+export function findMaxBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): Item | undefined {
+  const values = items.map(getValue);
+  return items[values.indexOf(Math.max(...values))];
+}

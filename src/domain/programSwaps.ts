@@ -1,6 +1,6 @@
 import type { ExerciseLookup } from './exercise';
 import type { ExerciseSwaps, ProgramTemplate } from './program';
-import { planExercise, type PlannedExercise } from './workoutPlan';
+import { replacePlannedExercise, type PlannedExercise } from './workoutPlan';
 
 /** Returns `template` with each swapped exercise replaced in every week, at the same index. */
 export function applyExerciseSwaps(
@@ -10,15 +10,9 @@ export function applyExerciseSwaps(
 ): ProgramTemplate {
   function applySwap(planned: PlannedExercise): PlannedExercise {
     const exerciseId = swaps[planned.exerciseId];
-    if (exerciseId === undefined) {
-      return planned;
-    }
-    const replacement = planExercise(getExercise(exerciseId), planned.setCount);
-    // A timed exercise has no rep range to keep or to receive.
-    return {
-      ...replacement,
-      repRange: replacement.repRange && (planned.repRange ?? replacement.repRange),
-    };
+    return exerciseId === undefined
+      ? planned
+      : replacePlannedExercise(planned, getExercise(exerciseId));
   }
 
   return {

@@ -70,6 +70,21 @@ export function planExercise(exercise: Exercise, setCount = DEFAULT_SET_COUNT): 
   };
 }
 
+/** Returns `planned` with `replacement` as its exercise, keeping its targets and its superset. */
+export function replacePlannedExercise(
+  planned: PlannedExercise,
+  replacement: Exercise,
+): PlannedExercise {
+  const defaultRepRange = getDefaultRepRange(replacement);
+  return {
+    exerciseId: replacement.id,
+    setCount: planned.setCount,
+    // A timed exercise has no rep range to keep or to receive.
+    repRange: defaultRepRange && (planned.repRange ?? defaultRepRange),
+    supersetId: planned.supersetId,
+  };
+}
+
 /** Returns the exercises of `workout` as a plan. Warm-up sets and drop sets are not counted. */
 export function toPlannedExercises(workout: Workout): PlannedExercise[] {
   return workout.exercises.map(({ exerciseId, sets, repRange, supersetId }) => {
