@@ -3,8 +3,10 @@ import { openApplication } from '@/application/openApplication';
 import { addDemoHistory } from './demoHistory';
 import { addHealthSamples, addShortSleep } from './healthSamples';
 import { addKneeInjury } from './kneeInjury';
+import { addRoutines } from './routines';
 import type { Scenario } from './scenario';
 import { addDamagedRecord, markAsNewerFormat } from './storageFaults';
+import { clearWeeklyMinimums } from './weeklyTargets';
 
 const SCENARIOS: Record<string, Scenario> = {
   'damaged-record': addDamagedRecord,
@@ -15,6 +17,8 @@ const SCENARIOS: Record<string, Scenario> = {
   'health-samples': addHealthSamples,
   'knee-injury': addKneeInjury,
   'newer-format': markAsNewerFormat,
+  'no-weekly-minimums': clearWeeklyMinimums,
+  routines: addRoutines,
   'short-sleep': addShortSleep,
 };
 

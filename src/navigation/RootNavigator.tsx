@@ -15,6 +15,10 @@ import { ProgramsScreen } from '@/screens/train/programs/ProgramsScreen';
 import { ExerciseDetailScreen } from '@/screens/library/ExerciseDetailScreen';
 import { ExerciseHistoryScreen } from '@/screens/library/ExerciseHistoryScreen';
 import { LibraryScreen } from '@/screens/library/LibraryScreen';
+import { SessionBuilderScreen } from '@/screens/train/builder/SessionBuilderScreen';
+import { RoutineEditorScreen } from '@/screens/train/routines/RoutineEditorScreen';
+import { GeneratedSessionScreen } from '@/screens/train/session/GeneratedSessionScreen';
+import { VolumeGapSessionScreen } from '@/screens/train/session/VolumeGapSessionScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -33,6 +37,10 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="ExerciseHistory" component={ExerciseHistoryScreen} />
 
       {/* Session builder and routines */}
+      <Stack.Screen name="SessionBuilder" component={SessionBuilderScreen} />
+      <Stack.Screen name="GeneratedSession" component={GeneratedSessionScreen} />
+      <Stack.Screen name="VolumeGapSession" component={VolumeGapSessionScreen} />
+      <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
 
       {/* Programs and HIIT */}
       <Stack.Screen name="Programs" component={ProgramsScreen} />

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { useSave } from '@/components/useSave';
+import { insertAt, removeById, upsertById } from '@/domain/collections';
+import type { Routine, RoutineDraft } from '@/domain/workoutPlan';
+import { useApplication } from '@/hooks/useApplication';
+import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
+import { useToast } from '@/ui/overlays/useToast';
+
+/** Each action returns whether its write was stored. */
+type RoutineActions = {
+  saveRoutine: (routine: Routine) => boolean;
+  deleteRoutine: (routine: Routine) => boolean;
+  startRoutine: (routine: RoutineDraft) => boolean;
+};
+
+export function useRoutineActions(): RoutineActions {
+  const { t } = useTranslation();
+  const { routines } = useApplication().stores;
+  const { launchWorkout } = useWorkoutLauncher();
+  const { showToast } = useToast();
+  const save = useSave();
+
+  return {
+    saveRoutine: routine => save(() => routines.updateValue(list => upsertById(list, routine))),
+    deleteRoutine: routine =>
+      save(() => {
+        const index = routines.getValue().findIndex(({ id }) => id === routine.id);
+        routines.updateValue(list => removeById(list, routine.id));
+        showToast({
+          message: t('train.routine.deleted', { name: routine.name }),
+          actionLabel: t('common.undo'),
+          onAction: () => save(() => routines.updateValue(list => insertAt(list, index, routine))),
+        });
+      }),
+    startRoutine: ({ name, exercises }) =>
+      save(() => launchWorkout({ name, source: 'routine', exercises })),
+  };
+}
