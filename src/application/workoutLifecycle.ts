@@ -5,6 +5,7 @@ import {
   type ActiveWorkout,
   type FinishedWorkout,
   type WorkoutExercise,
+  type WorkoutReference,
 } from '@/domain/workout';
 import {
   createSet,
@@ -20,10 +21,11 @@ import { advanceRunOfWorkout } from './programRuns';
 export function createWorkoutExercise(
   { services, stores }: Application,
   planned: PlannedExercise,
+  before?: WorkoutReference,
 ): WorkoutExercise {
   const exercise = stores.catalog.getValue().getExercise(planned.exerciseId);
   const preference = getExercisePreference(stores.exercisePreferences.getValue(), exercise.id);
-  const previousSets = stores.history.getValue().listPreviousSets(exercise.id);
+  const previousSets = stores.history.getValue().listPreviousSets(exercise.id, before);
   return {
     id: services.createId(),
     exerciseId: exercise.id,
@@ -57,6 +59,8 @@ export function startWorkout(application: Application, plan: WorkoutPlan): Activ
     programPosition: plan.program?.position ?? null,
     exercises: plan.exercises.map(planned => createWorkoutExercise(application, planned)),
     restTimer: null,
+    holdTimer: null,
+    selectedExerciseId: null,
     editedSetIds: [],
   };
   stores.activeWorkout.setWorkout(workout);

@@ -44,6 +44,9 @@ export type ProgramPosition = { week: number; day: number };
 
 export type RestTimer = { startedAt: Timestamp; deadline: Timestamp };
 
+/** The countdown of a timed set. */
+export type HoldTimer = RestTimer & { setId: string };
+
 type WorkoutFields = {
   id: string;
   name: string;
@@ -61,6 +64,9 @@ export type ActiveWorkout = WorkoutFields & {
   status: 'in_progress';
   endedAt: null;
   restTimer: RestTimer | null;
+  holdTimer: HoldTimer | null;
+  /** The `WorkoutExercise` that the user opened since the last completed set. */
+  selectedExerciseId: string | null;
   /** Sets whose weight the user entered. A weight edit does not carry over to these. */
   editedSetIds: readonly string[];
 };
@@ -89,12 +95,15 @@ export function isHardSet(set: SetEntry): boolean {
   return set.done && set.kind === 'working' && set.reps >= 1;
 }
 
-export function listSets(workout: Workout): SetEntry[] {
+export function listSets(workout: Pick<Workout, 'exercises'>): SetEntry[] {
   return workout.exercises.flatMap(workoutExercise => workoutExercise.sets);
 }
 
 /** Returns the sets of `exerciseId`, which can appear more than once in `workout`. */
-export function listExerciseSets(workout: Workout, exerciseId: string): SetEntry[] {
+export function listExerciseSets(
+  workout: Pick<Workout, 'exercises'>,
+  exerciseId: string,
+): SetEntry[] {
   return workout.exercises
     .filter(workoutExercise => workoutExercise.exerciseId === exerciseId)
     .flatMap(workoutExercise => workoutExercise.sets);
@@ -128,7 +137,7 @@ export function getLastActivityTime(workout: Workout): Timestamp {
 
 /** Drops the sets that are not done, and the exercises that this leaves empty. */
 export function toFinishedWorkout(workout: ActiveWorkout, endedAt: Timestamp): FinishedWorkout {
-  const { restTimer, editedSetIds, ...fields } = workout;
+  const { restTimer, holdTimer, selectedExerciseId, editedSetIds, ...fields } = workout;
   return {
     ...fields,
     status: 'finished',

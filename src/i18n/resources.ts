@@ -1,11 +1,12 @@
 import { common, failure, tabs, validation } from './en/common';
 import { healthImport, injuries, me, samples, volumeTargets } from './en/me';
 import { hiit } from './en/hiit';
-import { injuries, me } from './en/me';
 import { customExercise, exerciseDetail, exerciseHistory, library } from './en/library';
 import { log, periods, records } from './en/log';
 import { privacy } from './en/privacy';
 import { programs } from './en/programs';
+import { runner } from './en/runner';
+import { workoutEditor } from './en/workoutEditor';
 import { terms } from './en/terms';
 import { train } from './en/train';
 
@@ -31,4 +32,6 @@ export const englishStrings = {
   train,
   validation,
   volumeTargets,
+  runner,
+  workoutEditor,
 };

@@ -1,5 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { ResumePrompt } from '@/features/runner/ResumePrompt';
+import { WorkoutBar } from '@/features/runner/WorkoutBar';
 import { LogScreen } from '@/screens/log/LogScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { MeScreen } from '@/screens/me/MeScreen';
@@ -11,7 +13,13 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
-  return <TabBar {...props} />;
+  return (
+    <>
+      <WorkoutBar />
+      <TabBar {...props} />
+      <ResumePrompt />
+    </>
+  );
 }
 
 export function MainTabs(): ReactElement {

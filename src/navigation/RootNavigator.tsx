@@ -19,6 +19,8 @@ import { SessionBuilderScreen } from '@/screens/train/builder/SessionBuilderScre
 import { RoutineEditorScreen } from '@/screens/train/routines/RoutineEditorScreen';
 import { GeneratedSessionScreen } from '@/screens/train/session/GeneratedSessionScreen';
 import { VolumeGapSessionScreen } from '@/screens/train/session/VolumeGapSessionScreen';
+import { RunnerScreen } from '@/screens/runner/RunnerScreen';
+import { WorkoutConflictScreen } from '@/screens/runner/WorkoutConflictScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -54,6 +56,16 @@ export function RootNavigator(): ReactElement {
       />
 
       {/* Runner */}
+      <Stack.Screen
+        name="Runner"
+        component={RunnerScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen
+        name="WorkoutConflict"
+        component={WorkoutConflictScreen}
+        options={{ presentation: 'modal', animation: 'slide_from_bottom' }}
+      />
 
       {/* Log */}
       <Stack.Screen

@@ -1,3 +1,4 @@
+import { useWorkoutTimers } from '@/features/runner/timers/useWorkoutTimers';
 import { useState } from 'react';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import type { NavigationRef } from '@/navigation/routes';
@@ -18,5 +19,6 @@ export function BackgroundTasks({ navigationRef }: BackgroundTasksProps): null {
   useSnapshotUpdates();
   useTimeRefresh();
   useUsageAnalytics(navigationRef, isInForeground);
+  useWorkoutTimers();
   return null;
 }

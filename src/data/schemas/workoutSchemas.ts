@@ -50,11 +50,15 @@ const workoutShape = {
   exercises: z.array(workoutExerciseSchema),
 };
 
+const timerSchema = z.object({ startedAt: timestampSchema, deadline: timestampSchema });
+
 export const activeWorkoutSchema: z.ZodType<ActiveWorkout> = z.object({
   ...workoutShape,
   status: z.literal('in_progress'),
   endedAt: z.null(),
-  restTimer: z.object({ startedAt: timestampSchema, deadline: timestampSchema }).nullable(),
+  restTimer: timerSchema.nullable(),
+  holdTimer: timerSchema.extend({ setId: idSchema }).nullable(),
+  selectedExerciseId: idSchema.nullable(),
   editedSetIds: z.array(idSchema),
 });
 

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { findSet, removeSet, restoreSet } from '@/domain/workoutEditing';
+import { useUndoToast } from './useUndoToast';
+import { useWorkoutEditor } from './workoutEditor';
+
+export function useRemoveSet(setId: string, setName: string): () => void {
+  const { t } = useTranslation();
+  const editor = useWorkoutEditor();
+  const showUndoToast = useUndoToast();
+  return () => {
+    const location = findSet(editor.getContent(), setId);
+    if (location) {
+      editor.updateContent(content => removeSet(content, setId));
+      showUndoToast(t('workoutEditor.removed', { name: setName }), content =>
+        restoreSet(content, location),
+      );
+    }
+  };
+}

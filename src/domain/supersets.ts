@@ -1,0 +1,29 @@
+import type { WorkoutExercise } from './workout';
+
+/** Groups adjacent exercises that share a `supersetId`. Any other exercise is a group of one. */
+export function groupSupersets(exercises: readonly WorkoutExercise[]): WorkoutExercise[][] {
+  const groups: WorkoutExercise[][] = [];
+  for (const workoutExercise of exercises) {
+    const group = groups.at(-1);
+    if (
+      group &&
+      workoutExercise.supersetId &&
+      group[0]?.supersetId === workoutExercise.supersetId
+    ) {
+      group.push(workoutExercise);
+    } else {
+      groups.push([workoutExercise]);
+    }
+  }
+  return groups;
+}
+
+/** Returns the group of `groupSupersets` that holds `workoutExerciseId`, or an empty list. */
+export function findSupersetGroup(
+  exercises: readonly WorkoutExercise[],
+  workoutExerciseId: string,
+): WorkoutExercise[] {
+  return (
+    groupSupersets(exercises).find(group => group.some(({ id }) => id === workoutExerciseId)) ?? []
+  );
+}

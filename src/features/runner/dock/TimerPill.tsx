@@ -1,0 +1,119 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { adjustRest, cancelHold, completeHold, skipRest } from '@/domain/activeWorkout';
+import type { Timestamp } from '@/domain/calendar';
+import type { ActiveWorkout, RestTimer } from '@/domain/workout';
+import { useCountdown } from '@/features/runner/timers/useCountdown';
+import { useActiveWorkout } from '@/features/runner/useActiveWorkout';
+import { useApplication } from '@/hooks/useApplication';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Row } from '@/ui/layout/Row';
+import { ProgressRing } from '@/ui/ProgressRing';
+import { Text } from '@/ui/Text';
+import { radius, size, spacing } from '@/ui/theme/tokens';
+
+const REST_STEP_SEC = 15;
+
+type TimerAction = {
+  label: string;
+  description: string;
+  update: (workout: ActiveWorkout, now: Timestamp) => ActiveWorkout;
+};
+
+type CountdownReadoutProps = { timer: RestTimer; label: string };
+
+function CountdownReadout({ timer, label }: CountdownReadoutProps): ReactElement {
+  const { text, remainingFraction } = useCountdown(timer);
+  return (
+    <Row accessible role="timer" aria-label={`${label} ${text}`} flex={1}>
+      <ProgressRing progress={remainingFraction} size={30} />
+      <Row wrap align="baseline" gap="xs" flex={1} style={styles.readout}>
+        <Text variant="title" color="textInverse" tabular numberOfLines={1} adjustsFontSizeToFit>
+          {text}
+        </Text>
+        <Text variant="caption" color="textInverseSecondary">
+          {label}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+/** The countdown of the rest or of a timed set, with its controls. */
+export const TimerPill = memo(function TimerPill(): ReactElement | null {
+  const { t } = useTranslation();
+  const { services, stores } = useApplication();
+  const holdTimer = useActiveWorkout(workout => workout.holdTimer);
+  const restTimer = useActiveWorkout(workout => workout.restTimer);
+  const timer = holdTimer ?? restTimer;
+  if (!timer) {
+    return null;
+  }
+  const step = { seconds: REST_STEP_SEC };
+  const holdActions: TimerAction[] = [
+    {
+      label: t('common.cancel'),
+      description: t('runner.timer.cancelHoldLabel'),
+      update: cancelHold,
+    },
+    {
+      label: t('runner.timer.stop'),
+      description: t('runner.timer.stopLabel'),
+      update: completeHold,
+    },
+  ];
+  const restActions: TimerAction[] = [
+    {
+      label: t('runner.timer.shorten', step),
+      description: t('runner.timer.shortenLabel', step),
+      update: (workout, now) => adjustRest(workout, -REST_STEP_SEC, now),
+    },
+    {
+      label: t('runner.timer.extend', step),
+      description: t('runner.timer.extendLabel', step),
+      update: (workout, now) => adjustRest(workout, REST_STEP_SEC, now),
+    },
+    { label: t('runner.timer.skip'), description: t('runner.timer.skipLabel'), update: skipRest },
+  ];
+
+  return (
+    <Card variant="inverse" padding="none" style={styles.pill}>
+      <CountdownReadout
+        timer={timer}
+        label={t(holdTimer ? 'runner.timer.hold' : 'runner.timer.rest')}
+      />
+      {(holdTimer ? holdActions : restActions).map(({ label, description, update }) => (
+        <Button
+          key={label}
+          label={label}
+          aria-label={description}
+          variant="onInverse"
+          size="small"
+          style={styles.button}
+          onPress={() => {
+            services.haptics.play('selection');
+            stores.activeWorkout.updateWorkout(workout =>
+              update(workout, services.clock.getTime()),
+            );
+          }}
+        />
+      ))}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: size.restTimer,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: 6,
+    borderRadius: radius.pill,
+  },
+  readout: { rowGap: 0 },
+  button: { minWidth: size.minTouchTarget, paddingHorizontal: 10 },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listSets } from '@/domain/workout';
+import { useActiveWorkout } from '@/features/runner/useActiveWorkout';
+import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
+
+type DiscardDialogProps = { onConfirm: () => void; onClose: () => void };
+
+/** Visible while mounted. */
+export function DiscardDialog({ onConfirm, onClose }: DiscardDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const doneCount = useActiveWorkout(workout => listSets(workout).filter(set => set.done).length);
+  return (
+    <ConfirmDialog
+      visible
+      title={t('runner.end.discardTitle')}
+      message={t('runner.end.discardMessage', { count: doneCount ?? 0 })}
+      cancelLabel={t('common.cancel')}
+      confirmLabel={t('runner.end.discard')}
+      onConfirm={onConfirm}
+      onClose={onClose}
+    />
+  );
+}
