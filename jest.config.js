@@ -3,6 +3,7 @@ process.env.TZ = 'America/New_York';
 
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
+  '^@assets/(.*)$': '<rootDir>/assets/$1',
   '^@dev/(.*)$': '<rootDir>/dev/$1',
   '^@test/(.*)$': '<rootDir>/test/$1',
   '^three$': '<rootDir>/node_modules/three/build/three.module.js',

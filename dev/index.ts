@@ -3,12 +3,13 @@ import { createApp } from '@/root/createApp';
 import { browserFileDialogs } from './fakes/browserFileDialogs';
 import { persistInLocalStorage } from './fakes/fakeKeyValueStore';
 import { createFakeServices } from './fakes/fakeServices';
+import { fetchBodyModel } from './fakes/fetchBodyModel';
 import { applyScenarios } from './scenarios/applyScenarios';
 
 const scenarioNames =
   new URLSearchParams(globalThis.location?.search).get('scenario') ??
   (process.env.EXPO_PUBLIC_SCENARIO as string | undefined);
-const services = createFakeServices();
+const services = createFakeServices({ readBodyModel: fetchBodyModel });
 
 if (scenarioNames) {
   applyScenarios(scenarioNames.split(','), services);

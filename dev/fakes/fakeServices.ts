@@ -61,6 +61,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     keepAwake: createFakeKeepAwake(),
     keyValueStore: createFakeKeyValueStore(),
     snapshotFiles: createFakeFileStore(),
+    readBodyModel: () => Promise.reject(new Error('readBodyModel must be passed in overrides')),
     ...overrides,
   };
 }

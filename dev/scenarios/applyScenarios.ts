@@ -4,6 +4,7 @@ import { addDemoHistory } from './demoHistory';
 import { addHealthSamples, addShortSleep } from './healthSamples';
 import { addKneeInjury } from './kneeInjury';
 import { addRoutines } from './routines';
+import { dismissMapHint } from './mapStates';
 import type { Scenario } from './scenario';
 import { addDamagedRecord, markAsNewerFormat } from './storageFaults';
 import { clearWeeklyMinimums } from './weeklyTargets';
@@ -16,6 +17,7 @@ const SCENARIOS: Record<string, Scenario> = {
   },
   'health-samples': addHealthSamples,
   'knee-injury': addKneeInjury,
+  'no-map-hint': dismissMapHint,
   'newer-format': markAsNewerFormat,
   'no-weekly-minimums': clearWeeklyMinimums,
   routines: addRoutines,

@@ -43,6 +43,11 @@ export const damageReportRecord: StoredRecord<DamageCounts> = {
   schema: damageCountsSchema,
 };
 
+export const mapHintDismissedRecord: StoredRecord<boolean> = {
+  key: 'map-hint-dismissed',
+  schema: z.boolean(),
+};
+
 export const customExercisesRecord = defineList('custom-exercises', customExerciseSchema);
 export const exercisePreferencesRecord = defineList(
   'exercise-preferences',

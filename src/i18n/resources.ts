@@ -4,6 +4,7 @@ import { hiit } from './en/hiit';
 import { customExercise, exerciseDetail, exerciseHistory, library } from './en/library';
 import { log, periods, records } from './en/log';
 import { privacy } from './en/privacy';
+import { bodyViewer, map, muscleSheet } from './en/map';
 import { programs } from './en/programs';
 import { runner } from './en/runner';
 import { workoutEditor } from './en/workoutEditor';
@@ -11,6 +12,7 @@ import { terms } from './en/terms';
 import { train } from './en/train';
 
 export const englishStrings = {
+  bodyViewer,
   common,
   failure,
   healthImport,
@@ -22,6 +24,8 @@ export const englishStrings = {
   exerciseHistory,
   library,
   log,
+  map,
+  muscleSheet,
   periods,
   programs,
   records,

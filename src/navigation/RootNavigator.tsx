@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { HiitClockScreen } from '@/features/hiit-clock/HiitClockScreen';
 import { WorkoutDetailScreen } from '@/screens/log/WorkoutDetailScreen';
 import { WorkoutSummaryScreen } from '@/screens/log/WorkoutSummaryScreen';
+import { MuscleScreen } from '@/screens/map/MuscleScreen';
 import { InjuryEditorScreen } from '@/screens/me/injuries/InjuryEditorScreen';
 import { PrivacyScreen } from '@/screens/me/privacy/PrivacyScreen';
 import { HealthSamplesScreen } from '@/screens/me/samples/HealthSamplesScreen';
@@ -32,6 +33,11 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={MainTabs} />
 
       {/* Map */}
+      <Stack.Screen
+        name="Muscle"
+        component={MuscleScreen}
+        options={{ presentation: 'transparentModal', animation: 'fade' }}
+      />
 
       {/* Library */}
       <Stack.Screen name="Library" component={LibraryScreen} />

@@ -23,5 +23,7 @@ export type Services = {
   healthSource: HealthSource;
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
+  /** Returns the bytes of the bundled 3D body, a GLB file. */
+  readBodyModel: () => Promise<ArrayBuffer>;
   snapshotFiles: FileStore;
 };

@@ -14,6 +14,7 @@ import {
   healthImportStatusRecord,
   hiitCircuitsRecord,
   injuriesRecord,
+  mapHintDismissedRecord,
   programRunsRecord,
   routinesRecord,
   settingsRecord,
@@ -56,6 +57,7 @@ export type Stores = {
   hiitCircuits: RecordStore<readonly HiitCircuit[]>;
   history: ValueStore<WorkoutHistory>;
   injuries: RecordStore<readonly Injury[]>;
+  isMapHintDismissed: RecordStore<boolean>;
   programRuns: RecordStore<readonly ProgramRun[]>;
   routines: RecordStore<readonly Routine[]>;
   settings: RecordStore<Settings>;
@@ -91,6 +93,7 @@ export function createStores(
     hiitCircuits: createRecordStore(database, hiitCircuitsRecord, []),
     history: createRepositoryStore(database, history, [WORKOUT_KEY_PREFIX, INDEX_KEY_PREFIX]),
     injuries: createRecordStore(database, injuriesRecord, []),
+    isMapHintDismissed: createRecordStore(database, mapHintDismissedRecord, false),
     programRuns: createRecordStore(database, programRunsRecord, []),
     routines: createRecordStore(database, routinesRecord, []),
     settings: createRecordStore(database, settingsRecord, defaultSettings),

@@ -29,6 +29,7 @@ export type ListRowProps = {
   role?: 'button' | 'radio' | 'checkbox' | 'switch';
   'aria-label'?: string;
   'aria-checked'?: boolean;
+  'aria-expanded'?: boolean;
   testID?: string;
 };
 

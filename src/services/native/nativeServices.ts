@@ -6,6 +6,7 @@ import { discardingAnalytics } from '@/services/analytics';
 import { systemClock } from '@/services/clock';
 import type { Services } from '@/services/services';
 import { createMmkvStore } from './mmkvStore';
+import { readBundledBodyModel } from './nativeBodyModel';
 import { createNativeFileSharing } from './nativeFileSharing';
 import { createNativeFileStore } from './nativeFileStore';
 import { createNativeConnectivity } from './nativeConnectivity';
@@ -28,6 +29,7 @@ export function createNativeServices(): Services {
     healthSource: nativeHealthSource,
     keepAwake: nativeKeepAwake,
     keyValueStore: createMmkvStore(),
+    readBodyModel: readBundledBodyModel,
     snapshotFiles: createNativeFileStore(new Directory(Paths.document, 'snapshot')),
   };
 }

@@ -1,0 +1,98 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Moon from 'lucide-react-native/icons/moon';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { READINESS_COLORS, VOLUME_COLORS } from '@/components/statusColors';
+import type { PerMuscle } from '@/domain/muscle';
+import {
+  HIGH_READINESS_THRESHOLD,
+  MEDIUM_READINESS_THRESHOLD,
+  SHORT_SLEEP_PENALTY,
+} from '@/domain/readiness';
+import type { VolumeTarget } from '@/domain/volume';
+import { useVolumeTargets } from '@/hooks/useTrainingState';
+import { i18n } from '@/i18n/i18n';
+import type { MapMode } from '@/screens/map/mapOptions';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/layout/Row';
+import { Stack } from '@/ui/layout/Stack';
+import { Text } from '@/ui/Text';
+import { spacing, type ColorToken } from '@/ui/theme/tokens';
+import { StatusDot } from './StatusDot';
+
+type LegendEntry = { color: ColorToken; label: string; range?: string };
+
+function listReadinessEntries(): LegendEntry[] {
+  const ranges = {
+    high: `${HIGH_READINESS_THRESHOLD}+`,
+    medium: `${MEDIUM_READINESS_THRESHOLD}–${HIGH_READINESS_THRESHOLD - 1}`,
+    low: `0–${MEDIUM_READINESS_THRESHOLD - 1}`,
+  };
+  return (['high', 'medium', 'low'] as const).map(level => ({
+    color: READINESS_COLORS[level].fill,
+    label: i18n.t(`terms.readinessLevel.${level}`),
+    range: ranges[level],
+  }));
+}
+
+/** Gives set counts only when every muscle has the same band. */
+function listVolumeEntries(targets: PerMuscle<VolumeTarget>): LegendEntry[] {
+  const { minSets, maxSets } = targets.chest;
+  const isBandShared = Object.values(targets).every(
+    target => target.minSets === minSets && target.maxSets === maxSets,
+  );
+  const ranges = { under: `< ${minSets}`, inRange: `${minSets}–${maxSets}`, over: `> ${maxSets}` };
+  return (['under', 'inRange', 'over'] as const).map(status => ({
+    color: VOLUME_COLORS[status],
+    label: i18n.t(`terms.volumeStatus.${status}`),
+    range: isBandShared ? ranges[status] : undefined,
+  }));
+}
+
+type LegendNoteProps = { icon: LucideIcon; text: string };
+
+function LegendNote({ icon, text }: LegendNoteProps): ReactElement {
+  return (
+    <Row gap="xs" justify="center">
+      <Icon icon={icon} size={13} strokeWidth={2.5} />
+      <Text variant="label">{text}</Text>
+    </Row>
+  );
+}
+
+type MapLegendProps = { mode: MapMode; hasCaution: boolean; hasShortSleep: boolean };
+
+export function MapLegend({ mode, hasCaution, hasShortSleep }: MapLegendProps): ReactElement {
+  const { t } = useTranslation();
+  const targets = useVolumeTargets();
+  const entries = mode === 'readiness' ? listReadinessEntries() : listVolumeEntries(targets);
+  return (
+    <Stack accessible gap="xs" style={styles.legend}>
+      <Row wrap justify="center" style={styles.entries}>
+        {entries.map(({ color, label, range }) => (
+          <Row key={label} gap="xs">
+            <StatusDot color={color} />
+            <Text variant="label">{label}</Text>
+            {range ? (
+              <Text variant="label" color="textSecondary">
+                {range}
+              </Text>
+            ) : null}
+          </Row>
+        ))}
+        {hasCaution && <LegendNote icon={TriangleAlert} text={t('map.nearInjury')} />}
+      </Row>
+      {hasShortSleep && (
+        <LegendNote icon={Moon} text={t('map.shortSleep', { penalty: SHORT_SLEEP_PENALTY })} />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reaches into the gutters, so that three entries fit one line at 320 pt.
+  legend: { marginHorizontal: -spacing.lg, paddingBottom: spacing.xs },
+  entries: { columnGap: spacing.md, rowGap: spacing.xs },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getReadinessColors } from '@/components/statusColors';
+import { Button, type ButtonProps } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Row } from '@/ui/layout/Row';
+import { Stack } from '@/ui/layout/Stack';
+import { ProgressRing } from '@/ui/ProgressRing';
+import { Text } from '@/ui/Text';
+
+const RING_SIZE = 48;
+
+type ProposalCardProps = {
+  title: string;
+  caption: string;
+  /** Of the muscles that the proposed session trains. */
+  readiness: number;
+  action: ButtonProps;
+};
+
+export function ProposalCard({
+  title,
+  caption,
+  readiness,
+  action,
+}: ProposalCardProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card variant="inverse" padding="md">
+      <Row gap="md">
+        <ProgressRing
+          size={RING_SIZE}
+          progress={readiness / 100}
+          color={getReadinessColors(readiness).fill}
+          label={t('map.proposalReadiness', { value: readiness })}
+        >
+          <Text variant="bodyStrong" color="textInverse" tabular>
+            {readiness}
+          </Text>
+        </ProgressRing>
+        <Stack accessible gap="none" flex={1}>
+          <Text variant="bodyStrong" color="textInverse" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textInverseSecondary" numberOfLines={2}>
+            {caption}
+          </Text>
+        </Stack>
+        <Button size="small" {...action} />
+      </Row>
+    </Card>
+  );
+}
