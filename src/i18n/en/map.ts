@@ -11,7 +11,7 @@ export const map = {
   volumeLabel_one: '{{muscle}}, {{count}} hard set, {{status}}',
   volumeLabel_other: '{{muscle}}, {{count}} hard sets, {{status}}',
   nearInjury: 'Near an injury',
-  shortSleep: 'Short sleep lowers readiness by {{penalty}} today',
+  shortSleep: 'Short sleep lowers readiness by {{penalty}}',
   hint: 'Tap a muscle to see the exercises that train it best.',
   dismissHint: 'Got it',
   focusTitle: {
@@ -41,7 +41,7 @@ export const muscleSheet = {
   readyInDays: 'Ready in {{days}} d {{hours}} h',
   hardSets: 'Hard sets this week',
   target: 'Target {{minSets}}–{{maxSets}}',
-  cautionMessage: 'This muscle works near your injury. Readiness doesn’t account for that.',
+  cautionMessage: 'This muscle works near your injury.',
   shortSleep: 'Short sleep last night',
   fatigueTitle: 'What lowers readiness',
   inProgress: 'In progress',
@@ -51,7 +51,7 @@ export const muscleSheet = {
   allTypes: 'All',
   score: 'Score {{score}}',
   noMatchTitle: 'No {{type}} exercises',
-  noMatchMessage: 'None of them trains this muscle. Try another type.',
+  noMatchMessage: 'No exercise of this type trains this muscle. Try another type.',
   showAll: 'Show all exercises',
   scoreNote: 'Scores are estimates of how hard each exercise works this muscle, not measurements.',
 } as const;

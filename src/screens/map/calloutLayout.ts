@@ -64,7 +64,7 @@ const COLUMNS: Record<BodySide, Record<Column, [MuscleId, number][]>> = {
 /** The width that the figure's hands leave for a callout, at a font scale of 1. */
 const COLUMN_WIDTH = 54;
 /** From a callout's top to the middle of its value, at a font scale of 1. */
-const LEADER_OFFSET = 15;
+const LEADER_OFFSET = 16;
 /** The run of a leader line's sloped part for each point that it rises or falls. */
 const LEADER_RUN_PER_RISE = 0.8;
 const FIGURE_MARGIN = 3;

@@ -79,7 +79,7 @@ export const darkColors: Colors = {
   bodyInactive: '#45413C',
   bodyOutline: '#45413C',
   bodyOnInverse: '#6E6961',
-  bodySkin: '#7D776E',
+  bodySkin: '#ABA49A',
   imageBackground: '#E8E6E2',
   chartNeutral: '#8A847B',
   chartBand: '#35322E',

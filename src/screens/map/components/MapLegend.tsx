@@ -55,7 +55,7 @@ type LegendNoteProps = { icon: LucideIcon; text: string };
 
 function LegendNote({ icon, text }: LegendNoteProps): ReactElement {
   return (
-    <Row gap="xs" justify="center">
+    <Row gap="xs">
       <Icon icon={icon} size={13} strokeWidth={2.5} />
       <Text variant="label">{text}</Text>
     </Row>
@@ -82,10 +82,14 @@ export function MapLegend({ mode, hasCaution, hasShortSleep }: MapLegendProps): 
             ) : null}
           </Row>
         ))}
-        {hasCaution && <LegendNote icon={TriangleAlert} text={t('map.nearInjury')} />}
       </Row>
-      {hasShortSleep && (
-        <LegendNote icon={Moon} text={t('map.shortSleep', { penalty: SHORT_SLEEP_PENALTY })} />
+      {(hasCaution || hasShortSleep) && (
+        <Row wrap justify="center" style={styles.entries}>
+          {hasCaution && <LegendNote icon={TriangleAlert} text={t('map.nearInjury')} />}
+          {hasShortSleep && (
+            <LegendNote icon={Moon} text={t('map.shortSleep', { penalty: SHORT_SLEEP_PENALTY })} />
+          )}
+        </Row>
       )}
     </Stack>
   );
@@ -94,5 +98,5 @@ export function MapLegend({ mode, hasCaution, hasShortSleep }: MapLegendProps): 
 const styles = StyleSheet.create({
   // Reaches into the gutters, so that three entries fit one line at 320 pt.
   legend: { marginHorizontal: -spacing.lg, paddingBottom: spacing.xs },
-  entries: { columnGap: spacing.md, rowGap: spacing.xs },
+  entries: { columnGap: 10, rowGap: spacing.xs },
 });

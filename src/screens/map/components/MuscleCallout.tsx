@@ -7,7 +7,7 @@ import type { CalloutLayout } from '@/screens/map/calloutLayout';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout/Row';
 import { Text } from '@/ui/Text';
-import { size } from '@/ui/theme/tokens';
+import { size, spacing } from '@/ui/theme/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { StatusDot } from './StatusDot';
 
@@ -31,7 +31,7 @@ export function MuscleCallout({ callout, status, onPress }: MuscleCalloutProps):
           <StatusDot color={status.fillColor} />
         )}
       </Row>
-      <Text variant="label" color="textSecondary" numberOfLines={1}>
+      <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.name}>
         {MUSCLES[muscleId].name}
       </Text>
     </Touchable>
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
   callout: { position: 'absolute', minWidth: size.minTouchTarget, justifyContent: 'center' },
   left: { left: 0, alignItems: 'flex-start' },
   right: { right: 0, alignItems: 'flex-end' },
+  name: { marginTop: -spacing.xxs },
   reversed: { flexDirection: 'row-reverse' },
 });

@@ -5,10 +5,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
-import { radius, spacing } from '@/ui/theme/tokens';
+import { radius, size, spacing } from '@/ui/theme/tokens';
 
-/** The share of the window's height that stays visible between the status bar and the sheet. */
-const BACKDROP_HEIGHT_RATIO = 0.05;
+/** A window of at least this height keeps the header of the page below in view. */
+const TALL_WINDOW_HEIGHT = 760;
 const DRAG_START_DISTANCE = 8;
 const DISMISS_DISTANCE = 120;
 /** In points per second. */
@@ -24,6 +24,7 @@ export function SheetFrame({ header, onClose, children }: SheetFrameProps): Reac
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const backdropHeight = height >= TALL_WINDOW_HEIGHT ? size.header + spacing.md : spacing.sm;
   const offsetY = useSharedValue(height);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(() => offsetY.set(withTiming(0)), [offsetY]);
@@ -42,11 +43,7 @@ export function SheetFrame({ header, onClose, children }: SheetFrameProps): Reac
 
   return (
     <View style={styles.scrim} onAccessibilityEscape={onClose}>
-      <Pressable
-        aria-hidden
-        onPress={onClose}
-        style={{ height: insets.top + height * BACKDROP_HEIGHT_RATIO }}
-      />
+      <Pressable aria-hidden onPress={onClose} style={{ height: insets.top + backdropHeight }} />
       <Animated.View style={[styles.sheet, offsetStyle]}>
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
@@ -64,6 +61,8 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   scrim: { flex: 1, overflow: 'hidden', backgroundColor: colors.scrim },
   sheet: {
     flex: 1,
+    borderTopWidth: 1,
+    borderColor: colors.border,
     borderTopLeftRadius: radius.xl,
     borderTopRightRadius: radius.xl,
     backgroundColor: colors.background,

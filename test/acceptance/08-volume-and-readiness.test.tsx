@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+import { createWorkoutFixture, repeatSet } from '@test/fixtures/workouts';
+import { getMuscleRegion } from '@test/support/bodyMap';
+import { pressButton, renderApp, user } from '@test/support/renderApp';
+import { lightColors } from '@/ui/theme/tokens';
+
+function renderAfterTenChestSets() {
+  const workout = createWorkoutFixture(
+    { 'barbell-bench-press': repeatSet(10) },
+    { name: 'Push A' },
+  );
+  return renderApp(({ stores }) => stores.history.getValue().saveWorkouts([workout]));
+}
+
+it('shows the chest red, with readiness below 40', async () => {
+  await renderAfterTenChestSets();
+
+  expect(screen.getByRole('button', { name: 'Chest, readiness 11, Fatigued' })).toBeOnTheScreen();
+  expect(getMuscleRegion('front', 'chest').props.fill).toBe(lightColors.readinessLow);
+});
+
+it('shows a chest volume of 10, in range', async () => {
+  await renderAfterTenChestSets();
+
+  await user.press(screen.getByRole('radio', { name: 'Volume' }));
+
+  expect(screen.getByRole('button', { name: 'Chest, 10 hard sets, In range' })).toBeOnTheScreen();
+});
+
+it('gives both figures and the time until ready on the Muscle sheet', async () => {
+  await renderAfterTenChestSets();
+
+  await pressButton(/^Chest,/);
+
+  expect(screen.getByText('Last trained today')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Readiness, 11, Fatigued, Ready in 3 d 4 h')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('Hard sets this week, 10, In range, Target 10–20'),
+  ).toBeOnTheScreen();
+});
+
+it('names the workout that caused the fatigue', async () => {
+  await renderAfterTenChestSets();
+  await pressButton(/^Chest,/);
+
+  await pressButton(/^What lowers readiness/);
+
+  expect(screen.getByRole('button', { name: /^Push A/ })).toHaveTextContent('Push AToday−88.7');
+});

@@ -1,0 +1,56 @@
+import { test } from '@playwright/test';
+import { openBodyViewer, selectOption } from '@test/browser/bodyViewer';
+import { captureScreen } from '@test/browser/captureScreen';
+import { openPreview, pressButton } from '@test/browser/openPreview';
+
+test('first launch', async ({ page }) => {
+  await openPreview(page);
+  await page.getByText('18 of 18 muscles ready').waitFor();
+  await captureScreen(page, 'map', 'first-launch', { narrow: true });
+  await pressButton(page, /^Neck,/);
+  await captureScreen(page, 'muscle', 'untrained');
+  await selectOption(page, 'Compound');
+  await captureScreen(page, 'muscle', 'no-match');
+});
+
+test('both sides and both modes', async ({ page }) => {
+  await openPreview(page, ['demo', 'no-map-hint']);
+  await page.getByText('Most recovered focus').waitFor();
+  await captureScreen(page, 'map', 'front', { narrow: true });
+  await selectOption(page, 'Back');
+  await captureScreen(page, 'map', 'back');
+  await selectOption(page, 'Volume');
+  await captureScreen(page, 'map', 'volume', { narrow: true });
+});
+
+test('injury and short sleep', async ({ page }) => {
+  await openPreview(page, ['demo', 'no-map-hint', 'knee-injury', 'short-sleep']);
+  await page.getByText('Near an injury').waitFor();
+  await captureScreen(page, 'map', 'cautions');
+  await pressButton(page, /^Quads,/);
+  await captureScreen(page, 'muscle', 'caution', { narrow: true });
+  await pressButton(page, /^What lowers readiness/);
+  await captureScreen(page, 'muscle', 'fatigue');
+});
+
+test('3D body', async ({ page }) => {
+  await openPreview(page, ['demo', 'no-map-hint']);
+  const { movePointer, dragFigure } = await openBodyViewer(page);
+  await captureScreen(page, 'map-3d', 'front');
+  await movePointer(0.04, 0.57);
+  await page.mouse.down();
+  await captureScreen(page, 'map-3d', 'pressed');
+  await page.mouse.up();
+  await pressButton(page, 'Close');
+  await dragFigure(-115);
+  await captureScreen(page, 'map-3d', 'side');
+  await dragFigure(-145);
+  await captureScreen(page, 'map-3d', 'back');
+  await pressButton(page, 'Reset view');
+  await pressButton(page, 'Zoom in');
+  await pressButton(page, 'Zoom in');
+  await captureScreen(page, 'map-3d', 'zoomed');
+  await pressButton(page, 'Reset view');
+  await selectOption(page, 'Volume');
+  await captureScreen(page, 'map-3d', 'volume', { narrow: true });
+});
