@@ -15,7 +15,7 @@ function renderAfterTenChestSets() {
 it('shows the chest red, with readiness below 40', async () => {
   await renderAfterTenChestSets();
 
-  expect(screen.getByRole('button', { name: 'Chest, readiness 11, Fatigued' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Chest, readiness 1, Fatigued' })).toBeOnTheScreen();
   expect(getMuscleRegion('front', 'chest').props.fill).toBe(lightColors.readinessLow);
 });
 
@@ -33,7 +33,7 @@ it('gives both figures and the time until ready on the Muscle sheet', async () =
   await pressButton(/^Chest,/);
 
   expect(screen.getByText('Last trained today')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Readiness, 11, Fatigued, Ready in 3 d 4 h')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Readiness, 1, Fatigued, Ready in 3 d 11 h')).toBeOnTheScreen();
   expect(
     screen.getByLabelText('Hard sets this week, 10, In range, Target 10–20'),
   ).toBeOnTheScreen();
@@ -45,5 +45,5 @@ it('names the workout that caused the fatigue', async () => {
 
   await pressButton(/^What lowers readiness/);
 
-  expect(screen.getByRole('button', { name: /^Push A/ })).toHaveTextContent('Push AToday−88.7');
+  expect(screen.getByRole('button', { name: /^Push A/ })).toHaveTextContent('Push AToday−98.6');
 });

@@ -54,3 +54,10 @@ test('3D body', async ({ page }) => {
   await selectOption(page, 'Volume');
   await captureScreen(page, 'map-3d', 'volume', { narrow: true });
 });
+
+test('large phone', async ({ page }) => {
+  await page.setViewportSize({ width: 430, height: 932 });
+  await openPreview(page, ['demo', 'no-map-hint']);
+  await page.getByText('Most recovered focus').waitFor();
+  await captureScreen(page, 'map', 'front-430');
+});
