@@ -5,11 +5,13 @@ import { addHealthSamples, addShortSleep } from './healthSamples';
 import { addKneeInjury } from './kneeInjury';
 import { addRoutines } from './routines';
 import { dismissMapHint } from './mapStates';
+import { PROGRAM_SCENARIOS } from './programRuns';
 import type { Scenario } from './scenario';
 import { addDamagedRecord, markAsNewerFormat } from './storageFaults';
 import { clearWeeklyMinimums } from './weeklyTargets';
 
 const SCENARIOS: Record<string, Scenario> = {
+  ...PROGRAM_SCENARIOS,
   'damaged-record': addDamagedRecord,
   demo: (application, services) => {
     addDemoHistory(application, services);

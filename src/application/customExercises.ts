@@ -72,6 +72,7 @@ export function isExerciseInUse({ stores }: Application, exerciseId: string): bo
     ...stores.routines.getValue().map(routine => routine.exercises.map(entry => entry.exerciseId)),
     ...stores.hiitCircuits.getValue().map(circuit => circuit.exerciseIds),
     ...stores.programRuns.getValue().map(run => Object.values(run.exerciseSwaps)),
+    ...stores.programRuns.getValue().map(run => Object.values(run.exerciseSwaps)),
   ].some(exerciseIds => exerciseIds.includes(exerciseId));
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CautionBadge } from '@/components/exercise/CautionBadge';
-import { ExerciseThumbnail } from '@/components/exercise/ExerciseThumbnail';
+import { ExerciseDemo } from '@/components/exercise/ExerciseDemo';
 import { getRoundExerciseId, type HiitCircuit } from '@/domain/hiitCircuit';
 import type { HiitPhase } from '@/domain/hiitClock';
 import { useStoreValue } from '@/hooks/useStoreValue';
@@ -42,7 +42,7 @@ export function ExerciseCard({ circuit, phase, isCompact }: ExerciseCardProps): 
   return (
     <Stack gap="sm" style={styles.card}>
       <Row gap="md" style={{ minHeight: pictureSize }}>
-        {!isLastRest && <ExerciseThumbnail exercise={exercise} size={pictureSize} />}
+        {!isLastRest && <ExerciseDemo exercise={exercise} size={pictureSize} />}
         <Stack gap="xxs" flex={1} style={isLastRest && styles.inset}>
           <Row>
             <Text variant="label" color={isWork ? 'accentOnInverse' : 'restOnInverse'} uppercase>

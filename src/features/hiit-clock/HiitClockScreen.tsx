@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +18,7 @@ import { ExerciseCard } from './ExerciseCard';
 import { PhaseCountdown } from './PhaseCountdown';
 import { SaveFailure } from './SaveFailure';
 import { useCircuitLog } from './useCircuitLog';
+import { useClockExit } from './useClockExit';
 import { useHiitClock } from './useHiitClock';
 
 const COMPACT_WINDOW_HEIGHT = 700;
@@ -29,7 +29,7 @@ export function HiitClockScreen({ route }: ScreenProps<'HiitClock'>): ReactEleme
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const { status, saveCheckpoint, endCircuit, discardCircuit } = useCircuitLog();
+  const { status, workoutId, saveCheckpoint, endCircuit, discardCircuit } = useCircuitLog();
   const { clock, offsetMs, pause, resume, skip } = useHiitClock(circuit, endCircuit);
   const [prompt, setPrompt] = useState<'end' | 'discard'>();
   const closePrompt = () => setPrompt(undefined);
@@ -53,7 +53,7 @@ export function HiitClockScreen({ route }: ScreenProps<'HiitClock'>): ReactEleme
   }
 
   useKeepAwake('hiit-clock', !isPaused);
-  usePreventRemove(status === 'inProgress' || hasSaveFailed, openExitPrompt);
+  useClockExit(status, workoutId, openExitPrompt);
   useAppStateChange(isActive => {
     // The system may kill a backgrounded app, so the rounds so far are logged now.
     if (!isActive && status === 'inProgress') {
