@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { toggleItem } from '@/domain/collections';
 import { EQUIPMENT, type Equipment } from '@/domain/exercise';
 import { Chip } from '@/ui/Chip';
 import { Row } from '@/ui/layout/Row';
@@ -31,11 +32,7 @@ export function EquipmentSection({ equipment, onChange }: EquipmentSectionProps)
               label={t(`terms.equipment.${item}`)}
               icon={isSelected ? Check : undefined}
               selected={isSelected}
-              onPress={() =>
-                onChange(
-                  isSelected ? equipment.filter(other => other !== item) : [...equipment, item],
-                )
-              }
+              onPress={() => onChange(toggleItem(equipment, item))}
             />
           );
         })}
