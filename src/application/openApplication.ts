@@ -4,6 +4,7 @@ import { createDefaultSettings } from '@/domain/settings';
 import type { Services } from '@/services/services';
 import { createStores } from '@/stores/stores';
 import type { Application } from './application';
+import { undoIncompleteImports } from './import/undoImport';
 import { repairStorage } from './storageRepair';
 
 /** Opens and checks the store. Throws `NewerFormatError` when a later version wrote it. */
@@ -15,6 +16,7 @@ export function openApplication(services: Services): Application {
   const application = { services, database, stores };
 
   repairStorage(application);
+  undoIncompleteImports(application);
   // Deferred, because damage can be found while React renders or a transaction runs.
   database.subscribeToDamage(() => setTimeout(() => repairStorage(application)));
   return application;

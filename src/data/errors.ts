@@ -13,3 +13,14 @@ export class NewerFormatError extends Error {
     this.name = 'NewerFormatError';
   }
 }
+
+/** For a write that is repeated later, so that its failure needs no message. */
+export function ignoreStorageWriteError(write: () => void): void {
+  try {
+    write();
+  } catch (error) {
+    if (!(error instanceof StorageWriteError)) {
+      throw error;
+    }
+  }
+}

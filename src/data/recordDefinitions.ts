@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { HealthImportStatus } from '@/domain/healthImport';
 import type { BuilderInputs } from '@/domain/session-builder/builderInputs';
+import type { Timestamp } from '@/domain/calendar';
 import type { Settings } from '@/domain/settings';
 import type { ActiveWorkout } from '@/domain/workout';
 import { customExerciseSchema, exercisePreferenceSchema } from './schemas/exerciseSchemas';
@@ -16,6 +17,7 @@ import {
   settingsSchema,
   volumeTargetSchema,
 } from './schemas/profileSchemas';
+import { timestampSchema } from './schemas/primitives';
 import { activeWorkoutSchema } from './schemas/workoutSchemas';
 import { damageCountsSchema, type DamageCounts } from './storage/damageCounts';
 import type { StoredRecord } from './storedRecord';
@@ -38,6 +40,10 @@ export const builderInputsRecord: StoredRecord<BuilderInputs> = {
   schema: builderInputsSchema,
 };
 
+export const lastExportTimeRecord: StoredRecord<Timestamp | null> = {
+  key: 'last-export-time',
+  schema: timestampSchema.nullable(),
+};
 export const damageReportRecord: StoredRecord<DamageCounts> = {
   key: 'damage-report',
   schema: damageCountsSchema,

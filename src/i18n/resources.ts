@@ -1,3 +1,4 @@
+import { csvImport, data, fileProblem, rowProblem } from './en/data';
 import { common, failure, tabs, validation } from './en/common';
 import { healthImport, injuries, me, samples, volumeTargets } from './en/me';
 import { hiit } from './en/hiit';
@@ -14,7 +15,11 @@ import { train } from './en/train';
 export const englishStrings = {
   bodyViewer,
   common,
+  csvImport,
+  data,
   failure,
+  fileProblem,
+  rowProblem,
   healthImport,
   hiit,
   injuries,

@@ -22,6 +22,8 @@ import { GeneratedSessionScreen } from '@/screens/train/session/GeneratedSession
 import { VolumeGapSessionScreen } from '@/screens/train/session/VolumeGapSessionScreen';
 import { RunnerScreen } from '@/screens/runner/RunnerScreen';
 import { WorkoutConflictScreen } from '@/screens/runner/WorkoutConflictScreen';
+import { ImportScreen } from '@/screens/me/data/import/ImportScreen';
+import { RestoreScreen } from '@/screens/me/data/RestoreScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -93,6 +95,8 @@ export function RootNavigator(): ReactElement {
       </Stack.Group>
 
       {/* Import and restore */}
+      <Stack.Screen name="ImportWorkouts" component={ImportScreen} />
+      <Stack.Screen name="RestoreBackup" component={RestoreScreen} />
     </Stack.Navigator>
   );
 }

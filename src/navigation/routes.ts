@@ -63,6 +63,8 @@ export type StackRoutes = {
   InjuryEditor: { injury: Injury } | undefined;
 
   // Import and restore
+  ImportWorkouts: undefined;
+  RestoreBackup: undefined;
 };
 
 export type AppNavigation = NativeStackNavigationProp<StackRoutes>;

@@ -5,6 +5,7 @@ import {
   HEALTH_KEY_PREFIX,
   type HealthSampleRepository,
 } from '@/data/healthSampleRepository';
+import { importBatchesRecord } from '@/data/importRecords';
 import { createWorkoutHistory, type WorkoutHistory } from '@/data/history/workoutHistory';
 import {
   builderInputsRecord,
@@ -14,6 +15,7 @@ import {
   healthImportStatusRecord,
   hiitCircuitsRecord,
   injuriesRecord,
+  lastExportTimeRecord,
   mapHintDismissedRecord,
   programRunsRecord,
   routinesRecord,
@@ -27,6 +29,7 @@ import type { Exercise } from '@/domain/exercise';
 import type { ExercisePreference } from '@/domain/exercisePreference';
 import { INITIAL_HEALTH_IMPORT_STATUS, type HealthImportStatus } from '@/domain/healthImport';
 import type { HiitCircuit } from '@/domain/hiitCircuit';
+import type { ImportBatch } from '@/domain/importBatch';
 import type { Injury } from '@/domain/injury';
 import type { ProgramRun } from '@/domain/programRun';
 import { DEFAULT_BUILDER_INPUTS, type BuilderInputs } from '@/domain/session-builder/builderInputs';
@@ -56,7 +59,9 @@ export type Stores = {
   healthSamples: ValueStore<HealthSampleRepository>;
   hiitCircuits: RecordStore<readonly HiitCircuit[]>;
   history: ValueStore<WorkoutHistory>;
+  importBatches: RecordStore<readonly ImportBatch[]>;
   injuries: RecordStore<readonly Injury[]>;
+  lastExportTime: RecordStore<Timestamp | null>;
   isMapHintDismissed: RecordStore<boolean>;
   programRuns: RecordStore<readonly ProgramRun[]>;
   routines: RecordStore<readonly Routine[]>;
@@ -92,7 +97,9 @@ export function createStores(
     healthSamples: createRepositoryStore(database, healthSamples, [HEALTH_KEY_PREFIX]),
     hiitCircuits: createRecordStore(database, hiitCircuitsRecord, []),
     history: createRepositoryStore(database, history, [WORKOUT_KEY_PREFIX, INDEX_KEY_PREFIX]),
+    importBatches: createRecordStore(database, importBatchesRecord, []),
     injuries: createRecordStore(database, injuriesRecord, []),
+    lastExportTime: createRecordStore(database, lastExportTimeRecord, null),
     isMapHintDismissed: createRecordStore(database, mapHintDismissedRecord, false),
     programRuns: createRecordStore(database, programRunsRecord, []),
     routines: createRecordStore(database, routinesRecord, []),

@@ -9,7 +9,8 @@ type SegmentedControlProps<Value> = {
   /** The name of the group for screen readers. */
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  /** Undefined selects no segment. */
+  value: Value | undefined;
   onChange: (value: Value) => void;
   /** The look of the selected segment. */
   variant?: 'surface' | 'inverse';

@@ -1,12 +1,12 @@
 import type { Database } from '@/data/database';
-import { INDEX_KEY_PREFIX, WORKOUT_KEY_PREFIX } from '@/data/storageKeys';
+import { INDEX_KEY_PREFIX } from '@/data/storageKeys';
 import type { ExerciseLookup } from '@/domain/exercise';
 import type { FinishedWorkout } from '@/domain/workout';
 import { updateDateIndex } from './dateIndex';
 import { updateExerciseIndex } from './exerciseIndex';
 import type { HistoryChange } from './historyChange';
 import { getWorkoutRecord } from './historyRecords';
-import { readWorkouts } from './workoutQueries';
+import { readAllWorkouts, readWorkouts } from './workoutQueries';
 
 /** Each function is one transaction, which includes the indexes and records. */
 export type HistoryWriter = {
@@ -45,10 +45,7 @@ export function createHistoryWriter(
     rebuildIndexes: () =>
       database.transact(() => {
         database.listKeys(INDEX_KEY_PREFIX).forEach(database.remove);
-        const workoutIds = database
-          .listKeys(WORKOUT_KEY_PREFIX)
-          .map(key => key.slice(WORKOUT_KEY_PREFIX.length));
-        updateIndexes({ removed: [], added: readWorkouts(database, workoutIds) });
+        updateIndexes({ removed: [], added: readAllWorkouts(database) });
       }),
   };
 }

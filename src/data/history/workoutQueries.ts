@@ -1,4 +1,5 @@
 import { readList, type Database } from '@/data/database';
+import { WORKOUT_KEY_PREFIX } from '@/data/storageKeys';
 import {
   getMonthKey,
   isDateInRange,
@@ -7,7 +8,12 @@ import {
   type Timestamp,
 } from '@/domain/calendar';
 import { sumBy } from '@/domain/collections';
-import type { FinishedWorkout, WorkoutReference } from '@/domain/workout';
+import {
+  compareChronologically,
+  getWorkoutReference,
+  type FinishedWorkout,
+  type WorkoutReference,
+} from '@/domain/workout';
 import {
   getMonthEntriesRecord,
   getWorkoutRecord,
@@ -19,6 +25,8 @@ import {
 export type WorkoutQueries = {
   findWorkout: (workoutId: string) => FinishedWorkout | undefined;
   countWorkouts: () => number;
+  /** Oldest first. Reads every workout without the indexes, so it is for exports and rebuilds. */
+  listAllWorkouts: () => FinishedWorkout[];
   /** Returns the newest `limit` references up to `lastDate`, newest first. Reads no workout. */
   listLatestReferences: (limit: number, lastDate?: LocalDate) => WorkoutReference[];
   /** Oldest first. Reads no workout. */
@@ -32,6 +40,14 @@ export type WorkoutQueries = {
 /** Skips ids that have no readable workout. */
 export function readWorkouts(database: Database, workoutIds: readonly string[]): FinishedWorkout[] {
   return workoutIds.flatMap(workoutId => database.read(getWorkoutRecord(workoutId)) ?? []);
+}
+
+export function readAllWorkouts(database: Database): FinishedWorkout[] {
+  const keys = database.listKeys(WORKOUT_KEY_PREFIX);
+  const workoutIds = keys.map(key => key.slice(WORKOUT_KEY_PREFIX.length));
+  return readWorkouts(database, workoutIds).sort((first, second) =>
+    compareChronologically(getWorkoutReference(first), getWorkoutReference(second)),
+  );
 }
 
 export function createWorkoutQueries(database: Database): WorkoutQueries {
@@ -66,6 +82,7 @@ export function createWorkoutQueries(database: Database): WorkoutQueries {
   return {
     findWorkout: workoutId => database.read(getWorkoutRecord(workoutId)),
     countWorkouts: () => sumBy(readMonths(), summary => summary.workoutCount),
+    listAllWorkouts: () => readAllWorkouts(database),
     listLatestReferences,
     listReferencesInRange,
     listWorkoutsInRange: range => readEntryWorkouts(listReferencesInRange(range)),

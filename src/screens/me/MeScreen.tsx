@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TabScreen } from '@/ui/layout/TabScreen';
+import { DataSection } from './data/DataSection';
 import { InjuriesSection } from './injuries/InjuriesSection';
 import { PreferencesSection } from './preferences/PreferencesSection';
 import { AboutSection } from './privacy/AboutSection';
@@ -15,6 +16,7 @@ export function MeScreen(): ReactElement {
       <RecoveryCard />
       <InjuriesSection />
       <PreferencesSection />
+      <DataSection />
       <AboutSection />
     </TabScreen>
   );

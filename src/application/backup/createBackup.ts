@@ -1,0 +1,26 @@
+import type { Application } from '@/application/application';
+import { BACKUP_APP_NAME, type Backup } from '@/data/backup/backup';
+import { FORMAT_VERSION } from '@/data/formatVersion';
+import { HEALTH_METRICS } from '@/domain/healthSample';
+
+export function createBackup({ services, stores }: Application): Backup {
+  return {
+    app: BACKUP_APP_NAME,
+    formatVersion: FORMAT_VERSION,
+    exportedAt: new Date(services.clock.getTime()).toISOString(),
+    settings: stores.settings.getValue(),
+    builderInputs: stores.builderInputs.getValue(),
+    customExercises: stores.customExercises.getValue(),
+    exercisePreferences: stores.exercisePreferences.getValue(),
+    hiitCircuits: stores.hiitCircuits.getValue(),
+    injuries: stores.injuries.getValue(),
+    programRuns: stores.programRuns.getValue(),
+    routines: stores.routines.getValue(),
+    volumeTargets: stores.volumeTargets.getValue(),
+    healthSamples: HEALTH_METRICS.flatMap(metric =>
+      stores.healthSamples.getValue().listSamples(metric),
+    ),
+    activeWorkout: stores.activeWorkout.getValue().workout,
+    workouts: stores.history.getValue().listAllWorkouts(),
+  };
+}

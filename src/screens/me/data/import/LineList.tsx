@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Card } from '@/ui/Card';
+import { ModalScreen } from '@/ui/layout/ModalScreen';
+import { PageModal } from '@/ui/overlays/PageModal';
+import { SectionHeader } from '@/ui/SectionHeader';
+import { Text } from '@/ui/Text';
+import { layout, spacing } from '@/ui/theme/tokens';
+
+const VISIBLE_LINE_COUNT = 3;
+
+type LineListProps<Item> = {
+  title: string;
+  items: readonly Item[];
+  formatItem: (item: Item) => string;
+};
+
+/** A card with the first few findings about a file's lines, and a page with all of them. */
+export function LineList<Item>({
+  title,
+  items,
+  formatItem,
+}: LineListProps<Item>): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (items.length === 0) {
+    return null;
+  }
+  const collapse = () => setIsExpanded(false);
+  const showAll = { label: t('csvImport.showAll'), onPress: () => setIsExpanded(true) };
+  return (
+    <Card gap="sm">
+      <SectionHeader
+        title={title}
+        action={items.length > VISIBLE_LINE_COUNT ? showAll : undefined}
+      />
+      {items.slice(0, VISIBLE_LINE_COUNT).map((item, index) => (
+        <Text key={index} variant="caption" color="textSecondary">
+          {formatItem(item)}
+        </Text>
+      ))}
+      <PageModal visible={isExpanded} onClose={collapse}>
+        <ModalScreen title={title} closeLabel={t('common.close')} onClose={collapse} scroll={false}>
+          <FlashList
+            data={items}
+            contentContainerStyle={{ paddingBottom: insets.bottom }}
+            renderItem={({ item }) => <Text style={styles.line}>{formatItem(item)}</Text>}
+          />
+        </ModalScreen>
+      </PageModal>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: layout.screenPadding, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExerciseBrowser } from '@/components/exercise/ExerciseBrowser';
+import type { Exercise } from '@/domain/exercise';
+import type { ExerciseFilter } from '@/domain/exerciseFilter';
+import { ModalScreen } from '@/ui/layout/ModalScreen';
+
+type MatchPageProps = {
+  /** The exercise's name in the file. */
+  name: string;
+  onClose: () => void;
+  onPick: (exercise: Exercise) => void;
+};
+
+export function MatchPage({ name, onClose, onPick }: MatchPageProps): ReactElement {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<ExerciseFilter>({ query: '' });
+
+  function pickExercise(exercise: Exercise): void {
+    onClose();
+    onPick(exercise);
+  }
+
+  return (
+    <ModalScreen
+      title={t('csvImport.chooseMatch')}
+      caption={name}
+      closeLabel={t('common.close')}
+      onClose={onClose}
+      scroll={false}
+    >
+      <ExerciseBrowser
+        browser={{ filter, setFilter }}
+        getRowProps={exercise => ({ onPress: () => pickExercise(exercise) })}
+      />
+    </ModalScreen>
+  );
+}
