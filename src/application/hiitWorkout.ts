@@ -15,7 +15,7 @@ export function saveHiitWorkout(
   workoutId: string,
   pausedClock: HiitClock,
 ): void {
-  const { circuit, startedAt, completedRounds } = pausedClock;
+  const { circuit, startedAt, stoppedAt, completedRounds } = pausedClock;
   const values = { kind: 'working', weightKg: 0, reps: 0, durationSec: circuit.workSec } as const;
   const createRoundSet = ({ completedAt }: CompletedRound): SetEntry => ({
     ...createSet(services.createId(), values),
@@ -33,8 +33,8 @@ export function saveHiitWorkout(
       source: 'hiit',
       status: 'finished',
       startedAt,
-      // A clock change can put the current time before the start.
-      endedAt: Math.max(services.clock.getTime(), startedAt),
+      // A clock change can put stoppedAt before startedAt.
+      endedAt: Math.max(stoppedAt, startedAt),
       localDate: toLocalDate(startedAt),
       programRunId: null,
       programPosition: null,

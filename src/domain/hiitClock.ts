@@ -16,6 +16,8 @@ export type CompletedRound = { round: number; completedAt: Timestamp };
 export type HiitClock = {
   circuit: HiitCircuit;
   startedAt: Timestamp;
+  /** The time of the last pause or skip, or `startedAt`. */
+  stoppedAt: Timestamp;
   /** Null while paused. */
   runningSince: Timestamp | null;
   /** The offset at `runningSince`, or at the pause. */
@@ -63,7 +65,14 @@ export function getEndOffset(circuit: HiitCircuit): number {
 }
 
 export function startClock(circuit: HiitCircuit, now: Timestamp): HiitClock {
-  return { circuit, startedAt: now, runningSince: now, offsetMs: 0, completedRounds: [] };
+  return {
+    circuit,
+    startedAt: now,
+    stoppedAt: now,
+    runningSince: now,
+    offsetMs: 0,
+    completedRounds: [],
+  };
 }
 
 export function getOffset(clock: HiitClock, now: Timestamp): number {
@@ -88,6 +97,7 @@ export function pauseClock(clock: HiitClock, now: Timestamp): HiitClock {
     }));
   return {
     ...clock,
+    stoppedAt: runningSince + offsetMs - clock.offsetMs,
     runningSince: null,
     offsetMs,
     completedRounds: [...clock.completedRounds, ...newRounds],

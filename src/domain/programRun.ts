@@ -31,7 +31,7 @@ export function getRunPosition(run: ProgramRun): ProgramPosition {
   return { week: run.currentWeek, day: run.currentDay };
 }
 
-export type DayStatus = 'past' | 'current' | 'future';
+type DayStatus = 'past' | 'current' | 'future';
 
 /** A past day was either finished or skipped. */
 export function getDayStatus(run: ProgramRun, position: ProgramPosition): DayStatus {

@@ -236,6 +236,19 @@ describe('logging', () => {
     expect(listWorkouts(services).flatMap(listSets)).toHaveLength(1);
   });
 
+  it('ends the workout at the pause when it is ended much later', async () => {
+    const services = await startCircuit();
+    await advanceTime(25_000);
+    await pressButton('Pause');
+    act(() => jest.setSystemTime(Date.now() + 3_600_000));
+
+    await pressButton('End');
+    await pressButton('End circuit');
+
+    const [{ startedAt, endedAt }] = listWorkouts(services);
+    expect(Math.floor((endedAt - startedAt) / 1000)).toBe(25);
+  });
+
   it('returns to the editor and logs nothing when no round was completed', async () => {
     const services = await startCircuit();
 

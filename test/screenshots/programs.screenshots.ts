@@ -23,7 +23,7 @@ test('an active program', async ({ page }) => {
   await pressButton(page, 'Program options');
   await captureScreen(page, 'train', 'program-options');
   await pressButton(page, 'Cancel');
-  await pressButton(page, /Upper B/);
+  await pressButton(page, /Week 3 of 8/);
   await captureScreen(page, 'program-detail', 'active');
 });
 

@@ -10,25 +10,27 @@ type SaveFailureProps = { roundCount: number; onRetry: () => void; onDiscard: ()
 export function SaveFailure({ roundCount, onRetry, onDiscard }: SaveFailureProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Stack gap="xl" flex={1} justify="center">
-      <Stat
-        value={t('hiit.roundCount', { count: roundCount })}
-        caption={t('hiit.clock.completed')}
-        size="large"
-        align="center"
-        onInverse
-      />
-      <Banner
-        variant="error"
-        title={t('hiit.clock.notSaved')}
-        message={t('hiit.clock.notSavedMessage')}
-      />
+    <>
+      <Stack gap="xl" flex={1} justify="center">
+        <Stat
+          value={t('hiit.roundCount', { count: roundCount })}
+          caption={t('hiit.clock.completed')}
+          size="large"
+          align="center"
+          onInverse
+        />
+        <Banner
+          variant="error"
+          title={t('hiit.clock.notSaved')}
+          message={t('hiit.clock.notSavedMessage')}
+        />
+      </Stack>
       <ButtonRow
         buttons={[
           { label: t('hiit.clock.discard'), variant: 'onInverse', onPress: onDiscard },
           { label: t('common.retry'), onPress: onRetry },
         ]}
       />
-    </Stack>
+    </>
   );
 }

@@ -29,7 +29,7 @@ export function CircuitOverview({ timing }: CircuitOverviewProps): ReactElement 
     <Card accessible variant="inverse" gap="md">
       <Row gap="md">
         <Text variant="display" color="textInverse" tabular>
-          {timing ? formatClock(computeCircuitSec(timing)) : '–:––'}
+          {timing ? formatClock(computeCircuitSec(timing)) : '–'}
         </Text>
         <Stack gap="none" flex={1}>
           <Text variant="bodyStrong" color="textInverse" align="right">

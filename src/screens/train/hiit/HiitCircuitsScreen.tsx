@@ -7,18 +7,24 @@ import { computeCircuitSec, getRoundExerciseId, type HiitCircuit } from '@/domai
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { formatIntervals } from '@/i18n/formatCircuit';
 import { formatClock } from '@/i18n/formatDates';
+import { joinDetails } from '@/i18n/formatTraining';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { Stat } from '@/ui/Stat';
 
 export function HiitCircuitsScreen({ navigation }: ScreenProps<'HiitCircuits'>): ReactElement {
   const { t } = useTranslation();
   const ownCircuits = useStoreValue('hiitCircuits');
   const { getExercise } = useStoreValue('catalog');
+
+  function formatSummary(circuit: HiitCircuit): string {
+    const duration = formatClock(computeCircuitSec(circuit));
+    const rounds = t('hiit.roundCount', { count: circuit.rounds });
+    return `${joinDetails([duration, rounds])}\n${formatIntervals(circuit)}`;
+  }
 
   const renderSection = (title: string, circuits: readonly HiitCircuit[]) => (
     <>
@@ -28,16 +34,8 @@ export function HiitCircuitsScreen({ navigation }: ScreenProps<'HiitCircuits'>):
           <ListRow
             key={circuit.id}
             title={circuit.name}
-            subtitle={formatIntervals(circuit)}
+            subtitle={formatSummary(circuit)}
             leading={<ExerciseThumbnail exercise={getExercise(getRoundExerciseId(circuit, 1))} />}
-            trailing={
-              <Stat
-                value={formatClock(computeCircuitSec(circuit))}
-                caption={t('hiit.roundCount', { count: circuit.rounds })}
-                size="small"
-                align="center"
-              />
-            }
             onPress={() => navigation.navigate('HiitCircuitEditor', { circuitId: circuit.id })}
           />
         ))}

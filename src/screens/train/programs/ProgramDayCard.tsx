@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -9,7 +8,6 @@ import { ExerciseThumbnail } from '@/components/exercise/ExerciseThumbnail';
 import { listCautionedExercises } from '@/domain/cautions';
 import { sumBy } from '@/domain/collections';
 import type { ProgramDay } from '@/domain/program';
-import type { DayStatus } from '@/domain/programRun';
 import { estimateMinutes } from '@/domain/workoutPlan';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { joinDetails } from '@/i18n/formatTraining';
@@ -24,7 +22,7 @@ import { Touchable } from '@/ui/Touchable';
 type ProgramDayCardProps = {
   day: ProgramDay;
   dayNumber: number;
-  status: DayStatus;
+  isCurrent: boolean;
   isExpanded: boolean;
   onToggle: () => void;
   /** Shown while expanded. */
@@ -36,7 +34,7 @@ const NARROW_WINDOW_WIDTH = 360;
 export function ProgramDayCard({
   day,
   dayNumber,
-  status,
+  isCurrent,
   isExpanded,
   onToggle,
   children,
@@ -47,21 +45,18 @@ export function ProgramDayCard({
   const thumbnailCount = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 2 : 3;
   const exercises = day.exercises.map(planned => getExercise(planned.exerciseId));
   const hasCaution = listCautionedExercises(exercises, injuries).length > 0;
-  const isCurrent = status === 'current';
   return (
     <Card padding="none">
       <Touchable feedback="opacity" aria-expanded={isExpanded} onPress={onToggle}>
         <Row style={styles.header}>
           <Stack gap="xxs" flex={1}>
-            <Row gap="xs">
-              <Text variant="label" color={isCurrent ? 'accentText' : 'textSecondary'} uppercase>
-                {joinDetails([
-                  t('programs.day', { day: dayNumber }),
-                  isCurrent && t('programs.upNext'),
-                ])}
-              </Text>
-              {status === 'past' && <Icon icon={Check} color="accentText" size={14} />}
-            </Row>
+            <Text variant="label" color={isCurrent ? 'accentText' : 'textSecondary'} uppercase>
+              {joinDetails([
+                t('programs.day', { day: dayNumber }),
+                isCurrent && t('programs.upNext'),
+              ])}
+            </Text>
+
             <Row>
               <Text variant="headline">{day.name}</Text>
               {hasCaution && <Icon icon={TriangleAlert} size={15} />}

@@ -6,7 +6,7 @@ import { useSave } from '@/components/useSave';
 import { getProgramTemplate } from '@/content/programs/programTemplates';
 import { listCautionedExercises } from '@/domain/cautions';
 import { getProgramWeek, type ExerciseSwaps } from '@/domain/program';
-import { getDayStatus } from '@/domain/programRun';
+import { getDayStatus, getRunPosition } from '@/domain/programRun';
 import { applyExerciseSwaps } from '@/domain/programSwaps';
 import { useApplication } from '@/hooks/useApplication';
 import { useStoreValue } from '@/hooks/useStoreValue';
@@ -37,11 +37,15 @@ export function ProgramDetailScreen({
   const todayProgramDay = useTodayProgramDay();
   const programDay = todayProgramDay?.run.templateId === templateId ? todayProgramDay : undefined;
   const run = programDay?.run;
-  const [weekNumber, setWeekNumber] = useState(run?.currentWeek ?? 1);
-  const [expandedDay, setExpandedDay] = useState<number | undefined>(run?.currentDay ?? 1);
+  // Until the user chooses, the week and the expanded day follow the run. Null collapses every day.
+  const [chosenWeek, setChosenWeek] = useState<number>();
+  const [chosenDay, setChosenDay] = useState<number | null>();
   /** Swaps made before the program is started. */
   const [draftSwaps, setDraftSwaps] = useState<ExerciseSwaps>({});
 
+  const runPosition = run ? getRunPosition(run) : { week: 1, day: 1 };
+  const weekNumber = chosenWeek ?? runPosition.week;
+  const expandedDay = chosenDay === undefined ? runPosition.day : chosenDay;
   const swaps = run?.exerciseSwaps ?? draftSwaps;
   const bundledTemplate = getProgramTemplate(templateId);
   const template = useMemo(
@@ -87,7 +91,7 @@ export function ProgramDetailScreen({
       <WeekSelector
         weekCount={template.weeks.length}
         weekNumber={weekNumber}
-        onChange={setWeekNumber}
+        onChange={setChosenWeek}
       />
       <Text variant="caption" color="textSecondary">
         <Text variant="captionStrong">{t(`programs.phase.${week.phase}`)}</Text>
@@ -102,9 +106,9 @@ export function ProgramDetailScreen({
             key={position.day}
             day={day}
             dayNumber={position.day}
-            status={status}
+            isCurrent={status === 'current'}
             isExpanded={isExpanded}
-            onToggle={() => setExpandedDay(isExpanded ? undefined : position.day)}
+            onToggle={() => setChosenDay(isExpanded ? null : position.day)}
           >
             <ProgramDayExercises
               bundledTemplate={bundledTemplate}

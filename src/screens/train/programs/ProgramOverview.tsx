@@ -16,7 +16,9 @@ import { ProgramFigure } from './ProgramFigure';
 
 type ProgramOverviewProps = { template: ProgramTemplate; activeRun: ProgramRun | undefined };
 
-const FIGURE_WIDTH_RATIO = 0.28;
+/** The gutters, the card's padding and one row of stats. The figure takes the rest. */
+const RESERVED_WIDTH = 264;
+const MAX_FIGURE_HEIGHT = 120;
 
 export function ProgramOverview({ template, activeRun }: ProgramOverviewProps): ReactElement {
   const { t } = useTranslation();
@@ -47,7 +49,10 @@ export function ProgramOverview({ template, activeRun }: ProgramOverviewProps): 
             ))}
           </Row>
         </Stack>
-        <ProgramFigure template={template} height={Math.round(width * FIGURE_WIDTH_RATIO)} />
+        <ProgramFigure
+          template={template}
+          height={Math.min(width - RESERVED_WIDTH, MAX_FIGURE_HEIGHT)}
+        />
       </Row>
       {activeRun && (
         <Stack gap="sm">
