@@ -11,6 +11,37 @@ import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { radius, spacing } from '@/ui/theme/tokens';
 
+type NextExerciseRowProps = {
+  label: string;
+  circuit: HiitCircuit;
+  round: number;
+  showsRest: boolean;
+};
+
+/** Names the exercise of `round`, or the finish when `round` is past the last one. */
+function NextExerciseRow({ label, circuit, round, showsRest }: NextExerciseRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { getExercise } = useStoreValue('catalog');
+  return (
+    <Row accessible align="baseline" style={styles.inset}>
+      <Text variant="label" color="textInverseSecondary" uppercase style={styles.fixed}>
+        {label}
+      </Text>
+      <Text variant="bodyStrong" color="textInverse" numberOfLines={1} style={styles.nextName}>
+        {round > circuit.rounds
+          ? t('hiit.clock.finish')
+          : getExercise(getRoundExerciseId(circuit, round)).name}
+      </Text>
+      {showsRest && circuit.restSec > 0 && (
+        <Text variant="caption" color="textInverseSecondary" style={styles.fixed}>
+          {t('hiit.clock.afterRest', { seconds: circuit.restSec })}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
 type ExerciseCardProps = { circuit: HiitCircuit; phase: HiitPhase; isCompact: boolean };
 
 /** During a rest it shows the coming exercise, so that the user can set up for it. */
@@ -22,10 +53,6 @@ export function ExerciseCard({ circuit, phase, isCompact }: ExerciseCardProps): 
   const isLastRest = phase.kind === 'rest' && phase.round === circuit.rounds;
   const round = phase.kind === 'rest' && !isLastRest ? phase.round + 1 : phase.round;
   const exercise = getExercise(getRoundExerciseId(circuit, round));
-  const nextName =
-    round < circuit.rounds
-      ? getExercise(getRoundExerciseId(circuit, round + 1)).name
-      : t('hiit.clock.finish');
   const content = isLastRest
     ? {
         label: t('hiit.clock.lastRest'),
@@ -43,7 +70,7 @@ export function ExerciseCard({ circuit, phase, isCompact }: ExerciseCardProps): 
     <Stack gap="sm" style={styles.card}>
       <Row gap="md" style={{ minHeight: pictureSize }}>
         {!isLastRest && <ExerciseDemo exercise={exercise} size={pictureSize} />}
-        <Stack gap="xxs" flex={1} style={isLastRest && styles.inset}>
+        <Stack gap="xxs" flex={1}>
           <Row>
             <Text variant="label" color={isWork ? 'accentOnInverse' : 'restOnInverse'} uppercase>
               {content.label}
@@ -60,19 +87,12 @@ export function ExerciseCard({ circuit, phase, isCompact }: ExerciseCardProps): 
           )}
         </Stack>
       </Row>
-      <Row accessible align="baseline" style={styles.inset}>
-        <Text variant="label" color="textInverseSecondary" uppercase style={styles.fixed}>
-          {t(isWork || isLastRest ? 'hiit.clock.next' : 'hiit.clock.then')}
-        </Text>
-        <Text variant="bodyStrong" color="textInverse" numberOfLines={1} style={styles.nextName}>
-          {nextName}
-        </Text>
-        {isWork && circuit.restSec > 0 && !isCompact && (
-          <Text variant="caption" color="textInverseSecondary" style={styles.fixed}>
-            {t('hiit.clock.afterRest', { seconds: circuit.restSec })}
-          </Text>
-        )}
-      </Row>
+      <NextExerciseRow
+        label={t(isWork || isLastRest ? 'hiit.clock.next' : 'hiit.clock.then')}
+        circuit={circuit}
+        round={round + 1}
+        showsRest={isWork && !isCompact}
+      />
     </Stack>
   );
 }
