@@ -14,12 +14,14 @@ export function useUsageAnalytics(navigationRef: NavigationRef, isInForeground: 
 
   useEffect(() => {
     let previousRouteKey: string | undefined;
-    return navigationRef.addListener('state', () => {
-      const route = navigationRef.getCurrentRoute();
+    function recordScreenView() {
+      const route = navigationRef.isReady() && navigationRef.getCurrentRoute();
       if (route && route.key !== previousRouteKey) {
         previousRouteKey = route.key;
         recordEvent(application, { name: 'screen_view', routeName: route.name });
       }
-    });
+    }
+    recordScreenView();
+    return navigationRef.addListener('state', recordScreenView);
   }, [application, navigationRef]);
 }

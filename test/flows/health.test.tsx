@@ -40,7 +40,7 @@ it('is off by default', async () => {
 it('shows imported values as soon as access is granted', async () => {
   await enableImport();
 
-  expect(screen.getByRole('button', { name: /Bodyweight 80/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Bodyweight, 80 kg/ })).toBeOnTheScreen();
   expect(screen.getByText(/Last sync: Today/)).toBeOnTheScreen();
 });
 
@@ -98,7 +98,7 @@ it('stays usable while the store hangs, and retries on the next open', async () 
   await changeAppState('background');
   await changeAppState('active');
 
-  expect(await screen.findByRole('button', { name: /Bodyweight 81/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Bodyweight, 81 kg/ })).toBeOnTheScreen();
 });
 
 it('hides an imported value behind a manual one until that is deleted', async () => {
@@ -106,12 +106,12 @@ it('hides an imported value behind a manual one until that is deleted', async ()
   await pressButton('Add bodyweight');
   await enterText('Weight', '79');
   await pressButton('Save');
-  await pressButton(/Bodyweight 79/);
+  await pressButton(/^Bodyweight, 79 kg/);
 
-  await pressButton(/Today Replaces the imported 80 kg 79/);
+  await pressButton('Today, 79 kg, Replaces the imported 80 kg');
   await pressButton('Delete');
 
-  expect(await screen.findByRole('button', { name: /Today Imported 80/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Today, 80 kg, Imported' })).toBeOnTheScreen();
 });
 
 it('opens the privacy page when the health store asks for it', async () => {

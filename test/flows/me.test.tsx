@@ -55,7 +55,9 @@ describe('injuries', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByRole('button', { name: 'Right knee Active since 5 Jan' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Right knee, Active since 5 Jan' }),
+    ).toBeOnTheScreen();
   });
 
   it('moves a future start date to today', async () => {
@@ -142,7 +144,9 @@ describe('samples', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByRole('button', { name: /82\.4.*−1\.2 kg in 30 days/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Bodyweight, 82.4 kg, −1.2 kg in 30 days' }),
+    ).toBeOnTheScreen();
   });
 
   it('refuses an implausible bodyweight', async () => {
@@ -177,7 +181,7 @@ describe('samples', () => {
 
   it('dates typed sleep today', async () => {
     const services = await openMe();
-    await pressButton(/Sleep$/);
+    await pressButton(/^Sleep/);
     await pressButton('Add sleep');
     await enterText('Hours asleep', '5.5');
 

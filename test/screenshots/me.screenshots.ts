@@ -13,7 +13,7 @@ const fillField = (page: Page, name: string, text: string) =>
 test('first use', async ({ page }) => {
   await openMe(page);
   await captureScreen(page, 'me', 'empty', { narrow: true });
-  await pressButton(page, /Sleep$/);
+  await pressButton(page, /^Sleep/);
   await captureScreen(page, 'health-samples', 'empty');
   await pressButton(page, 'Add sleep');
   await fillField(page, 'Hours asleep', '7.5');

@@ -61,7 +61,7 @@ export const samples = {
   },
   emptyTitle: 'No entries yet',
   firstWeighIn: 'Add your first weigh-in',
-  noValue: '–',
+  addValue: 'Add',
   latest: 'Latest',
   change_one: '{{change}} in {{count}} day',
   change_other: '{{change}} in {{count}} days',
@@ -72,6 +72,7 @@ export const samples = {
   date: 'Date',
   wakingDate: 'Woke up',
   sleepHint: 'Half an hour is 0.5',
+  latestNotice: 'Latest entry: {{value}} · {{date}}',
   replaceNotice: 'Saving replaces your {{value}} on this date.',
   importedNotice:
     'This entry was imported. Saving adds your own value, which takes its place. If you delete it, delete it in Health Connect too, or it may be imported again.',

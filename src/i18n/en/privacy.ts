@@ -3,7 +3,7 @@ export const privacy = {
   topics: {
     storage: {
       title: 'Your data stays on this phone',
-      text: 'Sinew has no account and no server. Workouts, injuries, health values and settings are stored in the app, and leave it only in a file that you export.',
+      text: 'Sinew has no account and no server. Workouts, injuries, health values and settings are stored in the app, which sends them nowhere. You can export them to a file at any time.',
     },
     health: {
       title: 'Health import',

@@ -10,7 +10,14 @@ import { TextField, type TextFieldProps } from './TextField';
 
 type NumberFieldProps<Values extends FieldValues> = Pick<
   TextFieldProps,
-  'label' | 'unit' | 'placeholder' | 'autoFocus' | 'onSubmitEditing' | 'style' | 'testID'
+  | 'label'
+  | 'unit'
+  | 'placeholder'
+  | 'autoFocus'
+  | 'onSubmitEditing'
+  | 'style'
+  | 'testID'
+  | 'textVariant'
 > & {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;

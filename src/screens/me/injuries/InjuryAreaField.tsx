@@ -5,6 +5,7 @@ import { INJURY_AREAS, type InjuryArea } from '@/domain/injury';
 import { Chip } from '@/ui/Chip';
 import { Row } from '@/ui/layout/Row';
 import { SectionHeader } from '@/ui/SectionHeader';
+import { spacing } from '@/ui/theme/tokens';
 
 type InjuryAreaFieldProps = { value: InjuryArea | null; onChange: (area: InjuryArea) => void };
 
@@ -13,7 +14,7 @@ export function InjuryAreaField({ value, onChange }: InjuryAreaFieldProps): Reac
   return (
     <>
       <SectionHeader variant="label" title={t('injuries.area')} />
-      <Row wrap role="radiogroup" aria-label={t('injuries.area')} style={styles.chips}>
+      <Row wrap gap="none" role="radiogroup" aria-label={t('injuries.area')} style={styles.chips}>
         {INJURY_AREAS.map(area => (
           <Chip
             key={area}
@@ -28,4 +29,4 @@ export function InjuryAreaField({ value, onChange }: InjuryAreaFieldProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });

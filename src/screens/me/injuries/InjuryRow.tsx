@@ -20,11 +20,13 @@ export function InjuryRow({ injury }: InjuryRowProps): ReactElement {
   const date = formatDate(injury.startDate, useToday(), 'short');
   const name = formatInjury(injury);
   const isActive = injury.status === 'active';
+  const status = t(isActive ? 'injuries.activeSince' : 'injuries.resolvedDetail', { date });
   return (
     <ListRow
       icon={isActive ? TriangleAlert : Check}
       title={name}
-      subtitle={t(isActive ? 'injuries.activeSince' : 'injuries.resolvedDetail', { date })}
+      subtitle={status}
+      aria-label={`${name}, ${status}`}
       onPress={() => navigation.navigate('InjuryEditor', { injury })}
       action={
         <Button

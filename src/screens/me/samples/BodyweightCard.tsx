@@ -3,28 +3,36 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useToday } from '@/hooks/useToday';
+import { useWeightUnit } from '@/hooks/useWeightUnit';
+import { formatSample, formatTrend } from '@/i18n/formatHealth';
 import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
 import { Touchable } from '@/ui/Touchable';
 import { TrendSummary } from './TrendSummary';
+import { useSampleTrend } from './useSampleTrend';
 
 const metric = 'bodyweight';
 
 export function BodyweightCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const trend = useSampleTrend(metric);
+  const unit = useWeightUnit();
+  const today = useToday();
+  const title = t('terms.healthMetric.bodyweight');
+  const details = trend
+    ? [formatSample(trend.latest, unit), formatTrend(trend, unit, today)]
+    : [t('samples.emptyTitle')];
   return (
     <Card variant="inverse" gap="lg" style={styles.card}>
       <Touchable
         feedback="opacity"
+        aria-label={[title, ...details].join(', ')}
         onPress={() => navigation.navigate('HealthSamples', { metric })}
         style={styles.summary}
       >
-        <TrendSummary
-          metric={metric}
-          title={t('terms.healthMetric.bodyweight')}
-          emptyText={t('samples.firstWeighIn')}
-        />
+        <TrendSummary metric={metric} title={title} emptyText={t('samples.firstWeighIn')} />
       </Touchable>
       <IconButton
         icon={Plus}

@@ -6,11 +6,11 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useToday';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
 import { formatDate } from '@/i18n/formatDates';
-import { toSampleQuantity } from '@/i18n/formatHealth';
+import { formatSample, toSampleQuantity } from '@/i18n/formatHealth';
 import { Card } from '@/ui/Card';
 import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme/tokens';
+import { spacing, typography } from '@/ui/theme/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { useSampleTrend } from './useSampleTrend';
 
@@ -24,20 +24,30 @@ function MetricTile({ metric }: MetricTileProps): ReactElement {
   const latest = useSampleTrend(metric)?.latest;
   const unit = useWeightUnit();
   const today = useToday();
+  const name = t(`samples.shortName.${metric}`);
+  const date = latest && latest.date !== today && formatDate(latest.date, today, 'short');
+  const value = latest ? formatSample(latest, unit) : t('samples.emptyTitle');
   return (
-    <Touchable onPress={() => navigation.navigate('HealthSamples', { metric })} style={styles.tile}>
-      <Stat
-        align="center"
-        {...(latest
-          ? toSampleQuantity(metric, latest.value, unit)
-          : { value: t('samples.noValue') })}
-        caption={t(`samples.shortName.${metric}`)}
-      />
-      {latest && latest.date !== today && (
-        <Text variant="label" color="textSecondary" align="center">
-          {formatDate(latest.date, today, 'short')}
+    <Touchable
+      aria-label={[name, value, date].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('HealthSamples', { metric })}
+      style={styles.tile}
+    >
+      {latest ? (
+        <Stat align="center" {...toSampleQuantity(metric, latest.value, unit)} />
+      ) : (
+        <Text variant="headline" color="accentText" align="center" style={styles.addLabel}>
+          {t('samples.addValue')}
         </Text>
       )}
+      <Text variant="caption" color="textSecondary" align="center">
+        {name}
+      </Text>
+      {date ? (
+        <Text variant="label" color="textSecondary" align="center">
+          {date}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
@@ -55,5 +65,6 @@ export function RecoveryCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },
+  addLabel: { lineHeight: typography.title.lineHeight },
   tile: { flex: 1, paddingVertical: spacing.md, paddingHorizontal: spacing.xs },
 });

@@ -13,21 +13,19 @@ import {
 } from '@/domain/healthSample';
 import { parseNumberInput } from '@/domain/numberInput';
 import { useApplication } from '@/hooks/useApplication';
-import { useStoreValue } from '@/hooks/useStoreValue';
 import { useToday } from '@/hooks/useToday';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
 import { formatDuration } from '@/i18n/formatDates';
-import { getMetricUnit, toSampleQuantity } from '@/i18n/formatHealth';
-import { formatQuantity } from '@/i18n/formatNumbers';
+import { getMetricUnit } from '@/i18n/formatHealth';
 import { validateNumberInput, validateWeightInput } from '@/i18n/validateNumberInput';
 import type { ScreenProps } from '@/navigation/routes';
 import { EditorButtons } from '@/screens/me/EditorButtons';
 import { PastDateField } from '@/screens/me/PastDateField';
-import { Banner } from '@/ui/Banner';
 import { NumberField } from '@/ui/inputs/NumberField';
 import { ModalScreen } from '@/ui/layout/ModalScreen';
 import { useToast } from '@/ui/overlays/useToast';
 import { Text } from '@/ui/Text';
+import { SampleNotices } from './SampleNotices';
 
 export function SampleEditorScreen({
   navigation,
@@ -36,7 +34,7 @@ export function SampleEditorScreen({
   const { t } = useTranslation();
   const { metric, sample } = route.params;
   const application = useApplication();
-  const repository = useStoreValue('healthSamples');
+  const repository = application.stores.healthSamples.getValue();
   const save = useSave();
   const { showToast } = useToast();
   const unit = useWeightUnit();
@@ -53,8 +51,6 @@ export function SampleEditorScreen({
   const input = parseNumberInput(useWatch({ control, name: 'text' }), rule);
   const { discardDialog, leaveScreen } = useDiscardPrompt(formState.isDirty);
   const isSleep = metric === 'sleepHours';
-  const sampleOnDate = repository.findDailySample(metric, date.value);
-  const replacesSample = sampleOnDate !== undefined && sampleOnDate.id !== sample?.id;
 
   function handleSave() {
     if (!input.isValid) return;
@@ -92,6 +88,7 @@ export function SampleEditorScreen({
         label={t(`samples.field.${metric}`)}
         unit={getMetricUnit(metric, unit)}
         keypad={rule.decimalCount > 0 ? 'decimal' : 'integer'}
+        textVariant="titleLarge"
         autoFocus={!sample}
         validate={text =>
           metric === 'bodyweight'
@@ -109,17 +106,7 @@ export function SampleEditorScreen({
         value={date.value}
         onChange={date.onChange}
       />
-      {replacesSample && (
-        <Banner
-          variant="info"
-          message={t('samples.replaceNotice', {
-            value: formatQuantity(toSampleQuantity(metric, sampleOnDate.value, unit)),
-          })}
-        />
-      )}
-      {sample?.source === 'health' && (
-        <Banner variant="info" message={t('samples.importedNotice')} />
-      )}
+      <SampleNotices metric={metric} date={date.value} editedSample={sample} />
       {discardDialog}
     </ModalScreen>
   );

@@ -5,9 +5,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useToday } from '@/hooks/useToday';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
 import { formatRelativeDate } from '@/i18n/formatDates';
-import { toSampleQuantity } from '@/i18n/formatHealth';
-import { formatQuantity } from '@/i18n/formatNumbers';
-import { Badge } from '@/ui/Badge';
+import { formatSample, toSampleQuantity } from '@/i18n/formatHealth';
 import { ListRow } from '@/ui/ListRow';
 import { Stat } from '@/ui/Stat';
 
@@ -22,16 +20,21 @@ export function SampleRow({ sample, importedSample }: SampleRowProps): ReactElem
   const navigation = useAppNavigation();
   const unit = useWeightUnit();
   const { metric } = sample;
-  const isImported = sample.source === 'health';
-  const hiddenValue =
-    !isImported &&
-    importedSample &&
-    formatQuantity(toSampleQuantity(metric, importedSample.value, unit));
+  const date = formatRelativeDate(sample.date, useToday());
+
+  function describeSource(): string | undefined {
+    if (sample.source === 'health') return t('samples.imported');
+    return (
+      importedSample && t('samples.replacesImported', { value: formatSample(importedSample, unit) })
+    );
+  }
+
+  const source = describeSource();
   return (
     <ListRow
-      title={formatRelativeDate(sample.date, useToday())}
-      subtitle={hiddenValue ? t('samples.replacesImported', { value: hiddenValue }) : undefined}
-      badge={isImported && <Badge label={t('samples.imported')} />}
+      title={date}
+      subtitle={source}
+      aria-label={[date, formatSample(sample, unit), source].filter(Boolean).join(', ')}
       trailing={<Stat size="small" {...toSampleQuantity(metric, sample.value, unit)} />}
       showChevron
       onPress={() => navigation.navigate('SampleEditor', { metric, sample })}

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { HealthMetric } from '@/domain/healthSample';
 import { useToday } from '@/hooks/useToday';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
-import { formatDate, formatRelativeDate } from '@/i18n/formatDates';
-import { formatSampleChange, toSampleQuantity } from '@/i18n/formatHealth';
+import { formatDate } from '@/i18n/formatDates';
+import { formatTrend, toSampleQuantity } from '@/i18n/formatHealth';
 import { joinDetails } from '@/i18n/formatTraining';
 import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
@@ -18,7 +17,6 @@ type TrendSummaryProps = { metric: HealthMetric; title: string; emptyText?: stri
 
 /** The latest value of `metric` and its recent change, for an inverse card. */
 export function TrendSummary({ metric, title, emptyText }: TrendSummaryProps): ReactElement {
-  const { t } = useTranslation();
   const trend = useSampleTrend(metric);
   const unit = useWeightUnit();
   const today = useToday();
@@ -35,14 +33,7 @@ export function TrendSummary({ metric, title, emptyText }: TrendSummaryProps): R
             size="large"
             onInverse
             {...toSampleQuantity(metric, trend.latest.value, unit)}
-            caption={
-              hasChange
-                ? t('samples.change', {
-                    change: formatSampleChange(metric, trend.change, unit),
-                    count: trend.dayCount,
-                  })
-                : formatRelativeDate(trend.latest.date, today)
-            }
+            caption={formatTrend(trend, unit, today)}
             style={styles.stat}
           />
           {hasChange && <Sparkline trend={trend} />}
