@@ -101,7 +101,7 @@ describe('the editor', () => {
 
   it('warns about an injury and offers a swap', async () => {
     await openCircuit(/Quick circuit/, addKneeInjury);
-    expect(screen.getByText('Burpee may aggravate an injury')).toBeOnTheScreen();
+    expect(screen.getByText(/^Burpee .* knee/)).toBeOnTheScreen();
 
     await pressButton('Swap');
 

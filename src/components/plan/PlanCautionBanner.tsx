@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findExerciseCautions } from '@/domain/cautions';
-import type { PlanItem } from '@/domain/planEditing';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { formatInjuryAreas } from '@/i18n/formatTraining';
 import { Banner } from '@/ui/Banner';
 
-type PlanCautionBannerProps = { items: readonly PlanItem[]; onSwap: (item: PlanItem) => void };
+type PlanCautionBannerProps<Item> = { items: readonly Item[]; onSwap: (item: Item) => void };
 
 /** Warns about the first item that conflicts with an active injury, and offers to swap it. */
-export function PlanCautionBanner({ items, onSwap }: PlanCautionBannerProps): ReactElement | null {
+export function PlanCautionBanner<Item extends { exerciseId: string }>({
+  items,
+  onSwap,
+}: PlanCautionBannerProps<Item>): ReactElement | null {
   const { t } = useTranslation();
   const injuries = useStoreValue('injuries');
   const { getExercise } = useStoreValue('catalog');
-  const findCautions = (item: PlanItem) =>
-    findExerciseCautions(getExercise(item.exerciseId), injuries);
+  const findCautions = (item: Item) => findExerciseCautions(getExercise(item.exerciseId), injuries);
   const [item, ...otherItems] = items.filter(candidate => findCautions(candidate).length > 0);
   if (!item) {
     return null;

@@ -23,7 +23,6 @@ export const hiit = {
   moveUp: 'Move up',
   moveDown: 'Move down',
   remove: 'Remove',
-  caution: '{{name}} may aggravate an injury',
   tooFewRounds: 'Fewer rounds than exercises',
   unreachedExercises_one: 'The last exercise won’t be reached. Add a round or remove it.',
   unreachedExercises_other:

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { ExercisePickerModal } from '@/components/exercise/ExercisePickerModal';
 import { ExerciseRow } from '@/components/exercise/ExerciseRow';
 import { ExerciseSwapModal } from '@/components/exercise/ExerciseSwapModal';
-import { listCautionedExercises } from '@/domain/cautions';
+import { PlanCautionBanner } from '@/components/plan/PlanCautionBanner';
 import { insertAt } from '@/domain/collections';
 import type { Exercise } from '@/domain/exercise';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -34,12 +34,10 @@ export function CircuitExercises({ exerciseIds, onChange }: CircuitExercisesProp
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { getExercise } = useStoreValue('catalog');
-  const injuries = useStoreValue('injuries');
   const [overlay, setOverlay] = useState<'picker' | 'menu' | 'swap'>();
   const [selection, setSelection] = useState<Selection>();
   const closeOverlay = () => setOverlay(undefined);
   const exercises = exerciseIds.map(getExercise);
-  const [cautionedExercise] = listCautionedExercises(exercises, injuries);
 
   function openOverlay(name: 'menu' | 'swap', exercise: Exercise, index: number): void {
     setSelection({ exercise, index });
@@ -70,17 +68,10 @@ export function CircuitExercises({ exerciseIds, onChange }: CircuitExercisesProp
   return (
     <>
       <SectionHeader title={t('hiit.exercises')} caption={t('hiit.rotation')} />
-      {cautionedExercise && (
-        <Banner
-          variant="caution"
-          title={t('hiit.caution', { name: cautionedExercise.name })}
-          action={{
-            label: t('hiit.swap'),
-            onPress: () =>
-              openOverlay('swap', cautionedExercise, exerciseIds.indexOf(cautionedExercise.id)),
-          }}
-        />
-      )}
+      <PlanCautionBanner
+        items={exerciseIds.map((exerciseId, index) => ({ exerciseId, index }))}
+        onSwap={({ exerciseId, index }) => openOverlay('swap', getExercise(exerciseId), index)}
+      />
       {exercises.length === 0 ? (
         <Banner variant="info" message={t('hiit.exerciseRequired')} />
       ) : (
