@@ -1,5 +1,6 @@
 import type { FakeServices } from '@dev/fakes/fakeServices';
 import { openApplication } from '@/application/openApplication';
+import { addCustomExercises } from './customExercises';
 import { addDemoHistory } from './demoHistory';
 import { addHealthSamples, addShortSleep } from './healthSamples';
 import { addKneeInjury } from './kneeInjury';
@@ -12,6 +13,7 @@ import { clearWeeklyMinimums } from './weeklyTargets';
 
 const SCENARIOS: Record<string, Scenario> = {
   ...PROGRAM_SCENARIOS,
+  'custom-exercises': addCustomExercises,
   'damaged-record': addDamagedRecord,
   demo: (application, services) => {
     addDemoHistory(application, services);
