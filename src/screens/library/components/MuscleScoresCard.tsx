@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { BodyPair } from '@/components/body/BodyPair';
 import { getMuscleRoleColors } from '@/components/body/muscleColors';
 import { MUSCLES } from '@/content/muscles';
@@ -11,13 +11,16 @@ import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme/tokens';
 
 type MuscleScoresCardProps = { exercise: Exercise };
 
-const BODY_HEIGHT = 108;
+/** The bodies give way to the score bars on a narrow phone. */
+const getBodyHeight = (windowWidth: number) => (windowWidth < 360 ? 80 : 116);
 
 export function MuscleScoresCard({ exercise }: MuscleScoresCardProps): ReactElement | null {
   const { t } = useTranslation();
+  const bodyHeight = getBodyHeight(useWindowDimensions().width);
   const muscles = listExerciseMuscles(exercise);
   if (muscles.length === 0) return null;
 
@@ -28,8 +31,8 @@ export function MuscleScoresCard({ exercise }: MuscleScoresCardProps): ReactElem
   return (
     <Card padding="md">
       <Row>
-        <BodyPair height={BODY_HEIGHT} muscleColors={muscleColors} />
-        <Stack gap="xs" flex={1} style={styles.scores}>
+        <BodyPair height={bodyHeight} muscleColors={muscleColors} />
+        <Stack gap="xxs" flex={1} style={styles.scores}>
           {muscles.map(({ muscleId, score, role }) => (
             <Row
               key={muscleId}
@@ -67,9 +70,9 @@ export function MuscleScoresCard({ exercise }: MuscleScoresCardProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  scores: { paddingRight: 4 },
+  scores: { paddingRight: spacing.xs },
   name: { minWidth: 76, flexShrink: 0 },
   bar: { flex: 1 },
   score: { minWidth: 26, flexShrink: 0 },
-  note: { marginTop: 2 },
+  note: { marginTop: spacing.xs },
 });

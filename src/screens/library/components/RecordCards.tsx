@@ -6,7 +6,7 @@ import type { PersonalRecord } from '@/domain/records';
 import { useToday } from '@/hooks/useToday';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
 import { formatDate } from '@/i18n/formatDates';
-import { formatSet, joinDetails, toRecordQuantity } from '@/i18n/formatTraining';
+import { formatSet, toRecordQuantity } from '@/i18n/formatTraining';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/layout/Row';
 import { SectionHeader } from '@/ui/SectionHeader';
@@ -32,6 +32,8 @@ export function RecordCards({ exercise, records, onOpen }: RecordCardsProps): Re
         {records.map((record, index) => {
           const isLeading = index === 0;
           const hasLoad = record.kind !== 'maxDuration' && record.weightKg > 0;
+          const setText = formatSet({ ...record, durationSec: null }, exercise.measurement, unit);
+          const dateText = formatDate(record.date, today, 'short');
           return (
             <Card
               key={record.kind}
@@ -51,11 +53,7 @@ export function RecordCards({ exercise, records, onOpen }: RecordCardsProps): Re
                 {...toRecordQuantity(record.kind, record.value, unit)}
                 size={isLeading ? 'large' : 'medium'}
                 onInverse={isLeading}
-                caption={joinDetails([
-                  hasLoad &&
-                    formatSet({ ...record, durationSec: null }, exercise.measurement, unit),
-                  formatDate(record.date, today, 'short'),
-                ])}
+                caption={(hasLoad ? [setText, dateText] : [dateText]).join('\n')}
               />
             </Card>
           );
