@@ -1,5 +1,6 @@
 import { NOW } from '@test/fixtures/workouts';
 import { openTestApplication } from '@test/support/openTestApplication';
+import { deleteAllData } from '@/application/deleteAllData';
 import { HOUR_MS } from '@/domain/calendar';
 import { HealthRateLimitError } from '@/services/healthSource';
 import { applyHealthAccess, disableHealthImport, requestHealthAccess } from '../healthAccess';
@@ -195,6 +196,16 @@ describe('cancellation', () => {
 
     expect(await syncAfter()).toHaveLength(3);
     expect([listSamples(), getSettings().healthImport]).toEqual([[], false]);
+  });
+
+  it('writes nothing after all data is deleted', async () => {
+    const { application, source, syncAfter, listSamples, getSettings } = await setUp();
+    source.getValue = interruptOn('2026-10-16', () => deleteAllData(application));
+
+    await syncAfter();
+
+    expect(listSamples()).toEqual([]);
+    expect(getSettings()).toMatchObject({ healthImport: false, lastHealthSync: null });
   });
 
   it('does not switch the import back on when permissions arrive late', async () => {
