@@ -148,7 +148,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
   },
   thumbnail: { marginRight: spacing.md },
-  text: { flex: 1, alignItems: 'flex-start', gap: 1, paddingVertical: spacing.md },
+  text: { flex: 1, alignItems: 'flex-start', gap: spacing.xxs, paddingVertical: spacing.sm },
   link: {
     position: 'absolute',
     bottom: 0,

@@ -84,36 +84,33 @@ export function TargetsDialog({
         },
       ]}
     >
-      <Row align="flex-start">
-        <NumberField
-          control={control}
-          name="setCount"
-          label={t('train.plan.sets')}
-          keypad="integer"
-          validate={text => validateNumberInput(text, LIMITS.setCount)}
-          style={styles.field}
-        />
-        {repRange && (
-          <>
-            <NumberField
-              control={control}
-              name="minReps"
-              label={t('train.plan.minReps')}
-              keypad="integer"
-              validate={text => validateNumberInput(text, TARGET_REPS_RULE)}
-              style={styles.field}
-            />
-            <NumberField
-              control={control}
-              name="maxReps"
-              label={t('train.plan.maxReps')}
-              keypad="integer"
-              validate={validateMaxReps}
-              style={styles.field}
-            />
-          </>
-        )}
-      </Row>
+      <NumberField
+        control={control}
+        name="setCount"
+        label={t('train.plan.sets')}
+        keypad="integer"
+        validate={text => validateNumberInput(text, LIMITS.setCount)}
+      />
+      {repRange && (
+        <Row align="flex-start">
+          <NumberField
+            control={control}
+            name="minReps"
+            label={t('train.plan.minReps')}
+            keypad="integer"
+            validate={text => validateNumberInput(text, TARGET_REPS_RULE)}
+            style={styles.field}
+          />
+          <NumberField
+            control={control}
+            name="maxReps"
+            label={t('train.plan.maxReps')}
+            keypad="integer"
+            validate={validateMaxReps}
+            style={styles.field}
+          />
+        </Row>
+      )}
       {nextExercise && (
         <View style={styles.switchRow}>
           <SwitchRow

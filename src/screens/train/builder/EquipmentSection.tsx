@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +9,7 @@ import { Chip } from '@/ui/Chip';
 import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
 import { SectionHeader } from '@/ui/SectionHeader';
+import { spacing } from '@/ui/theme/tokens';
 
 type EquipmentSectionProps = {
   equipment: readonly Equipment[];
@@ -22,7 +24,7 @@ export function EquipmentSection({ equipment, onChange }: EquipmentSectionProps)
         title={t('train.builder.equipment')}
         caption={t('train.builder.selectedCount', { count: equipment.length })}
       />
-      <Row wrap style={styles.chips}>
+      <Row wrap gap="none" style={styles.chips}>
         {EQUIPMENT.map(item => {
           const isSelected = equipment.includes(item);
           return (
@@ -30,7 +32,8 @@ export function EquipmentSection({ equipment, onChange }: EquipmentSectionProps)
               key={item}
               role="checkbox"
               label={t(`terms.equipment.${item}`)}
-              icon={isSelected ? Check : undefined}
+              // An icon in both states keeps the chips from moving under the thumb.
+              icon={isSelected ? Check : Plus}
               selected={isSelected}
               onPress={() => onChange(toggleItem(equipment, item))}
             />
@@ -41,4 +44,4 @@ export function EquipmentSection({ equipment, onChange }: EquipmentSectionProps)
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });

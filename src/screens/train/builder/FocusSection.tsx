@@ -4,18 +4,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReadinessColors } from '@/components/statusColors';
 import { BROAD_FOCUSES, computeFocusReadiness, isBroadFocus, type Focus } from '@/domain/focus';
-import { MUSCLE_IDS, type PerMuscle } from '@/domain/muscle';
+import type { PerMuscle } from '@/domain/muscle';
 import { formatFocus } from '@/screens/train/formatFocus';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
-import { ActionSheet } from '@/ui/overlays/ActionSheet';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { radius, size, spacing } from '@/ui/theme/tokens';
 import { Touchable } from '@/ui/Touchable';
+import { MusclePickerModal } from './MusclePickerModal';
 
 type FocusSectionProps = {
   focus: Focus;
@@ -63,7 +63,7 @@ function FocusTile({ focus, readiness, isSelected, onPress }: FocusTileProps): R
 export function FocusSection({ focus, readiness, onChange }: FocusSectionProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isMuscleSheetOpen, setIsMuscleSheetOpen] = useState(false);
+  const [isMusclePickerOpen, setIsMusclePickerOpen] = useState(false);
   const muscleId = isBroadFocus(focus) ? undefined : focus;
   const muscleColor = muscleId ? 'textOnControlSelected' : 'textPrimary';
 
@@ -85,7 +85,7 @@ export function FocusSection({ focus, readiness, onChange }: FocusSectionProps):
         feedback="opacity"
         aria-label={t('train.builder.specificMuscle')}
         aria-valuetext={muscleId && formatFocus(muscleId)}
-        onPress={() => setIsMuscleSheetOpen(true)}
+        onPress={() => setIsMusclePickerOpen(true)}
         style={[styles.muscleRow, muscleId && styles.selected]}
       >
         <Icon icon={Crosshair} color={muscleColor} size={18} />
@@ -99,17 +99,12 @@ export function FocusSection({ focus, readiness, onChange }: FocusSectionProps):
         )}
         <Icon icon={ChevronRight} color={muscleColor} size={18} />
       </Touchable>
-      <ActionSheet
-        visible={isMuscleSheetOpen}
-        title={t('train.builder.specificMuscle')}
-        actions={MUSCLE_IDS.map(option => ({
-          label: formatFocus(option),
-          description: t('train.builder.muscleReadiness', { readiness: readiness[option] }),
-          selected: option === focus,
-          onPress: () => onChange(option),
-        }))}
-        cancelLabel={t('common.cancel')}
-        onClose={() => setIsMuscleSheetOpen(false)}
+      <MusclePickerModal
+        visible={isMusclePickerOpen}
+        selectedMuscleId={muscleId}
+        readiness={readiness}
+        onClose={() => setIsMusclePickerOpen(false)}
+        onPick={onChange}
       />
     </Stack>
   );
@@ -120,7 +115,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexBasis: '30%',
     flexGrow: 1,
     gap: spacing.xs,
-    padding: spacing.md,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.sm + spacing.xxs,
     borderRadius: radius.md,
     backgroundColor: colors.surface,
   },

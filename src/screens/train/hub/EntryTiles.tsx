@@ -3,7 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -11,6 +11,9 @@ import { Row } from '@/ui/layout/Row';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { radius } from '@/ui/theme/tokens';
+
+/** Below this window width, in points of unscaled text, the labels need the smaller type. */
+const NARROW_WINDOW_WIDTH = 360;
 
 const ENTRIES = [
   { route: 'SessionBuilder', labelKey: 'train.hub.builder', icon: SlidersHorizontal },
@@ -22,6 +25,8 @@ export function EntryTiles(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const labelVariant = width / fontScale < NARROW_WINDOW_WIDTH ? 'captionStrong' : 'bodyStrong';
   return (
     <Row align="stretch">
       {ENTRIES.map(({ route, labelKey, icon }) => (
@@ -36,7 +41,7 @@ export function EntryTiles(): ReactElement {
           <View style={styles.iconCircle}>
             <Icon icon={icon} color="accentText" size={18} />
           </View>
-          <Text variant="bodyStrong" numberOfLines={2} adjustsFontSizeToFit>
+          <Text variant={labelVariant} numberOfLines={2} adjustsFontSizeToFit>
             {t(labelKey).replace(' ', '\n')}
           </Text>
         </Card>

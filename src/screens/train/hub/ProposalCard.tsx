@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { BodyPair } from '@/components/body/BodyPair';
 import { getMuscleRoleColors } from '@/components/body/muscleColors';
 import { listPrimaryMuscleIds } from '@/domain/exercise';
@@ -18,13 +19,14 @@ import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
 import { Text } from '@/ui/Text';
 
-const BODY_HEIGHT = 116;
+const BODY_WIDTH_RATIO = 0.3;
 
 /** Proposes the most recovered focus, with the time and equipment of the last generated session. */
 export function ProposalCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const context = useBuilderContext();
+  const { width } = useWindowDimensions();
   const today = useToday();
   const lastInputs = useStoreValue('builderInputs');
   const { getExercise } = useStoreValue('catalog');
@@ -61,7 +63,7 @@ export function ProposalCard(): ReactElement {
           )}
         </Stack>
         <BodyPair
-          height={BODY_HEIGHT}
+          height={Math.round(width * BODY_WIDTH_RATIO)}
           variant="onInverse"
           muscleColors={getMuscleRoleColors(muscleIds, [], true)}
         />
