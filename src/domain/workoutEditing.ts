@@ -4,7 +4,13 @@ import type { Exercise } from './exercise';
 import { isRegularSet } from './setTypes';
 import { groupSupersets } from './supersets';
 import type { ActiveWorkout, SetEntry, WorkoutExercise } from './workout';
-import { createSet, planExercise, prefillSets, type PlannedExercise } from './workoutPlan';
+import {
+  createSet,
+  planExercise,
+  prefillSets,
+  replacePlannedExercise,
+  type PlannedExercise,
+} from './workoutPlan';
 
 /** The part of a workout, active or finished, that the exercise cards edit. */
 export type WorkoutContent = Pick<ActiveWorkout, 'exercises' | 'editedSetIds'>;
@@ -197,12 +203,8 @@ export function planReplacement(
   sets: readonly SetEntry[],
   exercise: Exercise,
 ): PlannedExercise {
-  const planned = planExercise(exercise, Math.max(sets.filter(isRegularSet).length, 1));
-  return {
-    ...planned,
-    repRange: planned.repRange && (workoutExercise.repRange ?? planned.repRange),
-    supersetId: workoutExercise.supersetId,
-  };
+  const setCount = Math.max(sets.filter(isRegularSet).length, 1);
+  return replacePlannedExercise({ ...workoutExercise, setCount }, exercise);
 }
 
 /** Puts `replacement` in the position of an exercise, whose done sets stay logged before it. */

@@ -2,11 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { toggleItem } from '@/domain/collections';
 import { EQUIPMENT, type Equipment } from '@/domain/exercise';
 import { Chip } from '@/ui/Chip';
-import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { spacing } from '@/ui/theme/tokens';
@@ -24,7 +23,7 @@ export function EquipmentSection({ equipment, onChange }: EquipmentSectionProps)
         title={t('train.builder.equipment')}
         caption={t('train.builder.selectedCount', { count: equipment.length })}
       />
-      <Row wrap gap="none" style={styles.chips}>
+      <View style={styles.chips}>
         {EQUIPMENT.map(item => {
           const isSelected = equipment.includes(item);
           return (
@@ -39,9 +38,11 @@ export function EquipmentSection({ equipment, onChange }: EquipmentSectionProps)
             />
           );
         })}
-      </Row>
+      </View>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+});
