@@ -55,7 +55,7 @@ export const programs = {
   weeklySets: 'Weekly sets per muscle',
   weeklySetsRow: '{{muscle}}, {{sets}} sets, {{status}}',
   weeklySetsNote:
-    'The shaded band is your weekly target. A set counts as half for a muscle that assists.',
+    'A full bar is the top of your weekly target. A set counts as half for a muscle that assists.',
   about: 'About this program',
   schedule: 'Schedule',
   progression: 'How to progress',

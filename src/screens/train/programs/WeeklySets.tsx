@@ -52,6 +52,9 @@ export function WeeklySets({ week, weekNumber }: WeeklySetsProps): ReactElement 
               <Text variant="captionStrong" align="right" tabular style={styles.value}>
                 {setCount}
               </Text>
+              <Text variant="label" color="textSecondary" align="right" style={styles.status}>
+                {status}
+              </Text>
             </Row>
           );
         })}
@@ -63,4 +66,9 @@ export function WeeklySets({ week, weekNumber }: WeeklySetsProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ name: { flex: 2 }, bar: { flex: 3 }, value: { minWidth: 40 } });
+const styles = StyleSheet.create({
+  name: { width: '30%' },
+  bar: { flex: 1 },
+  value: { minWidth: 32 },
+  status: { width: '20%' },
+});
