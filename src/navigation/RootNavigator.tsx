@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { HiitClockScreen } from '@/features/hiit-clock/HiitClockScreen';
 import { WorkoutDetailScreen } from '@/screens/log/WorkoutDetailScreen';
 import { WorkoutSummaryScreen } from '@/screens/log/WorkoutSummaryScreen';
@@ -29,9 +31,17 @@ import type { StackRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** iOS presents a page that opens from a modal as a sheet, whose insets are not the window's. */
+function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  return Platform.OS === 'ios' ? <SafeAreaProvider>{children}</SafeAreaProvider> : children;
+}
+
 export function RootNavigator(): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'slide_from_right' }}>
+    <Stack.Navigator
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+    >
       <Stack.Screen name="Tabs" component={MainTabs} />
 
       {/* Map */}
