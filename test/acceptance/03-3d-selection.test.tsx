@@ -5,6 +5,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { readBodyModelFile } from '@test/support/readBodyModelFile';
 import { advanceTime, openTab, pressButton, renderApp, user } from '@test/support/renderApp';
 import { createBodyRenderer } from '@/features/body-viewer/bodyRenderer';
+// Loads three now, because a cold transform of it can exceed a test's timeout.
+import '@/features/body-viewer/BodyViewer';
 
 // Jest has no GL. The geometry, the camera and the picking are real.
 jest.mock('expo-gl', () => ({ GLView: 'GLView' }));

@@ -61,3 +61,12 @@ test('large phone', async ({ page }) => {
   await page.getByText('Most recovered focus').waitFor();
   await captureScreen(page, 'map', 'front-430');
 });
+
+test('program day, then its workout in progress', async ({ page }) => {
+  await openPreview(page, ['demo', 'no-map-hint', 'program-active']);
+  await page.getByText('Muscle map').waitFor();
+  await captureScreen(page, 'map', 'program');
+  await pressButton(page, 'Start');
+  await pressButton(page, 'Minimise workout');
+  await captureScreen(page, 'map', 'workout', { narrow: true });
+});
