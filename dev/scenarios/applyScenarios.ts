@@ -9,6 +9,7 @@ import { dismissMapHint } from './mapStates';
 import { PROGRAM_SCENARIOS } from './programRuns';
 import type { Scenario } from './scenario';
 import { addDamagedRecord, markAsNewerFormat } from './storageFaults';
+import { addUnusualWorkouts } from './unusualWorkouts';
 import { clearWeeklyMinimums } from './weeklyTargets';
 
 const SCENARIOS: Record<string, Scenario> = {
@@ -26,6 +27,7 @@ const SCENARIOS: Record<string, Scenario> = {
   'no-weekly-minimums': clearWeeklyMinimums,
   routines: addRoutines,
   'short-sleep': addShortSleep,
+  'unusual-workouts': addUnusualWorkouts,
 };
 
 export function applyScenarios(names: readonly string[], services: FakeServices): void {

@@ -6,6 +6,7 @@ import { customExercise, exerciseDetail, exerciseHistory, library } from './en/l
 import { log, periods, records } from './en/log';
 import { privacy } from './en/privacy';
 import { bodyViewer, map, muscleSheet } from './en/map';
+import { charts, progress } from './en/progress';
 import { programs } from './en/programs';
 import { runner } from './en/runner';
 import { workoutEditor } from './en/workoutEditor';
@@ -14,6 +15,7 @@ import { train } from './en/train';
 
 export const englishStrings = {
   bodyViewer,
+  charts,
   common,
   csvImport,
   data,
@@ -33,6 +35,7 @@ export const englishStrings = {
   muscleSheet,
   periods,
   programs,
+  progress,
   records,
   privacy,
   samples,

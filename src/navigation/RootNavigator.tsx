@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { HiitClockScreen } from '@/features/hiit-clock/HiitClockScreen';
 import { WorkoutDetailScreen } from '@/screens/log/WorkoutDetailScreen';
+import { WorkoutEditorScreen } from '@/screens/log/WorkoutEditorScreen';
 import { WorkoutSummaryScreen } from '@/screens/log/WorkoutSummaryScreen';
 import { MuscleScreen } from '@/screens/map/MuscleScreen';
 import { InjuryEditorScreen } from '@/screens/me/injuries/InjuryEditorScreen';
@@ -26,6 +27,11 @@ import { RunnerScreen } from '@/screens/runner/RunnerScreen';
 import { WorkoutConflictScreen } from '@/screens/runner/WorkoutConflictScreen';
 import { ImportScreen } from '@/screens/me/data/import/ImportScreen';
 import { RestoreScreen } from '@/screens/me/data/RestoreScreen';
+import { CalculationsScreen } from '@/screens/progress/CalculationsScreen';
+import { ExerciseProgressScreen } from '@/screens/progress/ExerciseProgressScreen';
+import { HealthTrendsScreen } from '@/screens/progress/HealthTrendsScreen';
+import { RecordsScreen } from '@/screens/progress/RecordsScreen';
+import { WeeklyVolumeScreen } from '@/screens/progress/WeeklyVolumeScreen';
 import { MainTabs } from './MainTabs';
 import type { StackRoutes } from './routes';
 
@@ -92,8 +98,14 @@ export function RootNavigator(): ReactElement {
         options={{ animation: 'fade' }}
       />
       <Stack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} />
+      <Stack.Screen name="WorkoutEditor" component={WorkoutEditorScreen} />
 
       {/* Progress */}
+      <Stack.Screen name="Calculations" component={CalculationsScreen} />
+      <Stack.Screen name="ExerciseProgress" component={ExerciseProgressScreen} />
+      <Stack.Screen name="HealthTrends" component={HealthTrendsScreen} />
+      <Stack.Screen name="Records" component={RecordsScreen} />
+      <Stack.Screen name="WeeklyVolume" component={WeeklyVolumeScreen} />
 
       {/* Me */}
       <Stack.Screen name="HealthSamples" component={HealthSamplesScreen} />

@@ -52,8 +52,15 @@ export type StackRoutes = {
   // Log
   WorkoutSummary: { workoutId: string };
   WorkoutDetail: { workoutId: string };
+  /** Edits a finished workout, or logs a past one on `date`. */
+  WorkoutEditor: { workoutId: string } | { date: LocalDate };
 
   // Progress
+  Records: undefined;
+  ExerciseProgress: { exerciseId: string };
+  WeeklyVolume: undefined;
+  HealthTrends: undefined;
+  Calculations: undefined;
 
   // Me
   HealthSamples: { metric: HealthMetric };

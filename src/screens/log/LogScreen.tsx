@@ -1,9 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getWeekRange, type LocalDate } from '@/domain/calendar';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFocusedStoreValue } from '@/hooks/useStoreValue';
 import { useToday } from '@/hooks/useToday';
 import type { TabRoutes } from '@/navigation/routes';
@@ -20,6 +22,7 @@ type LogScreenProps = BottomTabScreenProps<TabRoutes, 'Log'>;
 
 export function LogScreen({ route, navigation }: LogScreenProps): ReactElement {
   const { t } = useTranslation();
+  const rootNavigation = useAppNavigation();
   const today = useToday();
   const history = useFocusedStoreValue('history');
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
@@ -28,6 +31,7 @@ export function LogScreen({ route, navigation }: LogScreenProps): ReactElement {
   const selectedDate = isDayFiltered ? date : undefined;
   // The current week has no upper bound, so workouts that a clock change put in the future show.
   const lastDate = week.last < today ? week.last : undefined;
+  const pastWorkoutDate = date < today ? date : today;
   const weekWorkoutCount = history.listReferencesInRange(getWeekRange(today)).length;
 
   function showDate(nextDate: LocalDate | undefined, isFiltered = false): void {
@@ -43,11 +47,18 @@ export function LogScreen({ route, navigation }: LogScreenProps): ReactElement {
       }
       scroll={false}
       actions={
-        <IconButton
-          icon={CalendarDays}
-          label={t('log.openCalendar')}
-          onPress={() => setIsCalendarOpen(true)}
-        />
+        <>
+          <IconButton
+            icon={Plus}
+            label={t('log.logPastWorkout')}
+            onPress={() => rootNavigation.navigate('WorkoutEditor', { date: pastWorkoutDate })}
+          />
+          <IconButton
+            icon={CalendarDays}
+            label={t('log.openCalendar')}
+            onPress={() => setIsCalendarOpen(true)}
+          />
+        </>
       }
     >
       <View style={styles.strip}>

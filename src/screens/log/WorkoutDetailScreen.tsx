@@ -1,10 +1,12 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSave } from '@/components/useSave';
+import { groupSupersets } from '@/domain/supersets';
 import { toPlannedExercises } from '@/domain/workoutPlan';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useToday } from '@/hooks/useToday';
@@ -41,9 +43,18 @@ export function WorkoutDetailScreen({
     return <MissingWorkoutScreen />;
   }
   const { workout, totals, records, muscles } = report;
-  const supersetIds = [...new Set(workout.exercises.flatMap(({ supersetId }) => supersetId ?? []))];
+  const supersets = groupSupersets(workout.exercises).filter(group => group.length > 1);
   const plan = { name: workout.name, exercises: toPlannedExercises(workout) };
   const timeRange = `${formatTimeOfDay(workout.startedAt)} – ${formatTimeOfDay(workout.endedAt)}`;
+
+  function repeatWorkout(): void {
+    // Intervals run on the HIIT clock, and a workout does not store its circuit's rest time.
+    if (totals.isIntervalWorkout) {
+      navigation.navigate('HiitCircuits');
+    } else {
+      launchWorkout({ ...plan, source: 'free' });
+    }
+  }
 
   function deleteWorkout(): void {
     if (save(() => history.removeWorkouts([workout.id]))) {
@@ -74,9 +85,15 @@ export function WorkoutDetailScreen({
         <ButtonRow
           buttons={[
             {
+              label: t('common.edit'),
+              icon: Pencil,
+              variant: 'secondary',
+              onPress: () => navigation.navigate('WorkoutEditor', { workoutId: workout.id }),
+            },
+            {
               label: t('log.detail.repeat'),
               icon: Repeat,
-              onPress: () => launchWorkout({ ...plan, source: 'free' }),
+              onPress: repeatWorkout,
             },
           ]}
         />
@@ -88,7 +105,7 @@ export function WorkoutDetailScreen({
         <LoggedExerciseCard
           key={workoutExercise.id}
           workoutExercise={workoutExercise}
-          supersetNumber={supersetIds.findIndex(id => id === workoutExercise.supersetId) + 1}
+          supersetNumber={supersets.findIndex(group => group.includes(workoutExercise)) + 1}
           records={records}
         />
       ))}

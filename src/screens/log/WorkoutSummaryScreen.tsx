@@ -2,6 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSave } from '@/components/useSave';
+import { TextDialog } from '@/components/workout-editor/TextDialog';
+import { useStoreValue } from '@/hooks/useStoreValue';
 import { useToday } from '@/hooks/useToday';
 import { formatDate } from '@/i18n/formatDates';
 import { joinDetails } from '@/i18n/formatTraining';
@@ -17,7 +20,6 @@ import { MissingWorkoutScreen } from './components/MissingWorkoutScreen';
 import { MusclesWorkedCard } from './components/MusclesWorkedCard';
 import { NewRecordsCard } from './components/NewRecordsCard';
 import { NoteCard } from './components/NoteCard';
-import { NoteDialog } from './components/NoteDialog';
 import { useWorkoutReport } from './useWorkoutReport';
 
 export function WorkoutSummaryScreen({
@@ -27,6 +29,8 @@ export function WorkoutSummaryScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
+  const history = useStoreValue('history');
+  const save = useSave();
   const report = useWorkoutReport(route.params.workoutId);
   const [isEditingNote, setIsEditingNote] = useState(false);
   if (!report) {
@@ -67,11 +71,16 @@ export function WorkoutSummaryScreen({
       <NoteCard note={workout.note} />
       <NewRecordsCard records={records} />
       <MusclesWorkedCard muscles={muscles} isIntervalWorkout={totals.isIntervalWorkout} />
-      <NoteDialog
-        workout={workout}
-        visible={isEditingNote}
-        onClose={() => setIsEditingNote(false)}
-      />
+      {isEditingNote && (
+        <TextDialog
+          kind="note"
+          title={t('log.summary.noteTitle')}
+          label={t('log.summary.note')}
+          initialText={workout.note}
+          onSave={note => save(() => history.saveWorkouts([{ ...workout, note }]))}
+          onClose={() => setIsEditingNote(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -6,7 +6,6 @@ import { formatQuantity } from '@/i18n/formatNumbers';
 import { Card } from '@/ui/Card';
 import { Stat } from '@/ui/Stat';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
-import { spacing } from '@/ui/theme/tokens';
 import { useCountUp } from './useCountUp';
 import { listWorkoutFigures } from './workoutFigures';
 
@@ -18,7 +17,7 @@ export function FiguresCard({ totals, countsUp = false }: FiguresCardProps): Rea
   const figures = listWorkoutFigures(totals, unit, useCountUp(countsUp));
   const label = listWorkoutFigures(totals, unit).map(formatQuantity).join(', ');
   return (
-    <Card accessible aria-label={label} padding="none" style={styles.card}>
+    <Card accessible aria-label={label} padding="md" style={styles.card}>
       {figures.map((figure, index) => (
         <View
           key={figure.caption}
@@ -42,8 +41,8 @@ export function FiguresCard({ totals, countsUp = false }: FiguresCardProps): Rea
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row', paddingVertical: spacing.md },
-  column: { flex: 3, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  card: { flexDirection: 'row' },
+  column: { flex: 3, justifyContent: 'center' },
   wide: { flex: 4 },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

@@ -1,15 +1,17 @@
+import FileInput from 'lucide-react-native/icons/file-input';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { ExerciseThumbnail } from '@/components/exercise/ExerciseThumbnail';
+import { ExercisePicture } from '@/components/exercise/ExercisePicture';
 import type { LocalDate } from '@/domain/calendar';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useToday } from '@/hooks/useToday';
 import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
 import { formatDate } from '@/i18n/formatDates';
+import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { layout } from '@/ui/theme/tokens';
+import { layout, spacing } from '@/ui/theme/tokens';
 
 type LogEmptyStateProps = {
   hasWorkouts: boolean;
@@ -23,13 +25,26 @@ function NoWorkoutsState(): ReactElement {
   const { launchFreeWorkout } = useWorkoutLauncher();
   const exercise = useStoreValue('catalog').getExercise('barbell-bench-press');
   return (
-    <EmptyState
-      illustration={<ExerciseThumbnail exercise={exercise} size={160} />}
-      title={t('log.empty.title')}
-      message={t('log.empty.message')}
-      action={{ label: t('log.empty.build'), onPress: () => navigation.navigate('SessionBuilder') }}
-      secondaryAction={{ label: t('log.empty.startEmpty'), onPress: () => launchFreeWorkout() }}
-    />
+    <>
+      <EmptyState
+        illustration={<ExercisePicture exercise={exercise} kind="start" size={160} />}
+        title={t('log.empty.title')}
+        message={t('log.empty.message')}
+        action={{
+          label: t('log.empty.build'),
+          onPress: () => navigation.navigate('SessionBuilder'),
+        }}
+        secondaryAction={{ label: t('log.empty.startEmpty'), onPress: () => launchFreeWorkout() }}
+      />
+      <Button
+        label={t('log.empty.import')}
+        icon={FileInput}
+        variant="plain"
+        size="small"
+        onPress={() => navigation.navigate('ImportWorkouts')}
+        style={styles.importButton}
+      />
+    </>
   );
 }
 
@@ -39,6 +54,7 @@ export function LogEmptyState({
   onShowLatest,
 }: LogEmptyStateProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const today = useToday();
   const showLatestAction = { label: t('log.empty.showLatest'), onPress: onShowLatest };
 
@@ -48,6 +64,10 @@ export function LogEmptyState({
         <EmptyState
           title={t('log.empty.dayTitle', { date: formatDate(selectedDate, today) })}
           message={t('log.empty.dayMessage')}
+          action={{
+            label: t('log.empty.addWorkout'),
+            onPress: () => navigation.navigate('WorkoutEditor', { date: selectedDate }),
+          }}
           secondaryAction={showLatestAction}
         />
       );
@@ -68,4 +88,5 @@ export function LogEmptyState({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: layout.screenPadding },
+  importButton: { marginTop: -spacing.xl, marginBottom: spacing.sm },
 });

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ExerciseThumbnail } from '@/components/exercise/ExerciseThumbnail';
 import type { PersonalRecord } from '@/domain/records';
-import { computeVolumeKg, type WorkoutExercise } from '@/domain/workout';
+import { getSetNumber } from '@/domain/setTypes';
+import { computeVolumeKg, countHardSets, type WorkoutExercise } from '@/domain/workout';
+import { isIntervalSet } from '@/domain/workoutTotals';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
@@ -34,14 +36,15 @@ export function LoggedExerciseCard({
   const navigation = useAppNavigation();
   const exercise = useStoreValue('catalog').getExercise(exerciseId);
   const unit = useWeightUnit(exerciseId);
-  const workingSets = sets.filter(set => set.kind === 'working');
   const volumeKg = computeVolumeKg(sets, exercise.measurement);
   return (
     <Card padding="none">
       <ListRow
         title={exercise.name}
         subtitle={joinDetails([
-          t('common.setCount', { count: workingSets.length }),
+          sets.every(isIntervalSet)
+            ? t('log.detail.intervalCount', { count: sets.length })
+            : t('log.detail.hardSetCount', { count: countHardSets(sets) }),
           volumeKg > 0 && formatQuantity(toVolumeQuantity(volumeKg, unit)),
         ])}
         leading={<ExerciseThumbnail exercise={exercise} />}
@@ -62,7 +65,7 @@ export function LoggedExerciseCard({
           <LoggedSetRow
             key={set.id}
             set={set}
-            setNumber={workingSets.indexOf(set) + 1}
+            setNumber={getSetNumber(sets, set)}
             exercise={exercise}
             recordKinds={records.filter(({ setId }) => setId === set.id).map(({ kind }) => kind)}
           />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Exercise } from '@/domain/exercise';
 import type { RecordKind } from '@/domain/records';
+import type { SetNumber } from '@/domain/setTypes';
 import type { SetEntry } from '@/domain/workout';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
 import { formatSet, joinDetails } from '@/i18n/formatTraining';
@@ -16,28 +17,28 @@ import { radius, spacing } from '@/ui/theme/tokens';
 
 type LoggedSetRowProps = {
   set: SetEntry;
-  /** Among the working sets, from 1. */
-  setNumber: number;
+  setNumber: SetNumber;
   exercise: Exercise;
   recordKinds: readonly RecordKind[];
 };
 
 export function LoggedSetRow({
   set,
-  setNumber,
+  setNumber: { series, number },
   exercise,
   recordKinds,
 }: LoggedSetRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isWarmUp = set.kind === 'warmup';
+  const isWarmUp = series === 'warmup';
   const result = formatSet(set, exercise.measurement, useWeightUnit(exercise.id));
   const effort = joinDetails([
-    set.technique && t(`log.detail.technique.${set.technique}`),
-    set.rpe !== null && t('log.detail.rpe', { rpe: set.rpe }),
+    set.technique && t(`workoutEditor.setType.${set.technique}`),
+    set.rpe !== null && t('workoutEditor.effortValue', { rpe: set.rpe }),
   ]);
   const label = joinDetails([
-    isWarmUp ? t('log.detail.warmUp') : t('log.detail.setNumber', { number: setNumber }),
+    series === 'working' && t('log.detail.setNumber', { number }),
+    isWarmUp && t('workoutEditor.setType.warmup'),
     result,
     effort,
     ...recordKinds.map(kind => t('log.detail.record', { kind: t(`terms.recordKind.${kind}`) })),
@@ -53,7 +54,7 @@ export function LoggedSetRow({
     >
       <View style={styles.number}>
         <Text variant="bodyStrong" color="textSecondary" tabular>
-          {isWarmUp ? t('log.detail.warmUpInitial') : setNumber}
+          {series === 'working' ? number : t(`workoutEditor.setTypeLetter.${series}`)}
         </Text>
       </View>
       <Stack gap="xs" flex={1}>

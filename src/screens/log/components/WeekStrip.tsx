@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { PeriodNavigator } from '@/components/PeriodNavigator';
 import { addCalendarDays, type DateRange, type LocalDate } from '@/domain/calendar';
 import { listWeekDates } from '@/domain/calendarGrid';
 import { useToday } from '@/hooks/useToday';
 import { formatDateRange } from '@/i18n/formatPeriods';
 import { Card } from '@/ui/Card';
-import { spacing } from '@/ui/theme/tokens';
 import { DayGrid } from './DayGrid';
 
 type WeekStripProps = {
@@ -20,7 +18,7 @@ type WeekStripProps = {
 export function WeekStrip({ week, onChangeWeek, ...gridProps }: WeekStripProps): ReactElement {
   const today = useToday();
   return (
-    <Card padding="xs" style={styles.card}>
+    <Card padding="sm">
       <PeriodNavigator
         period="week"
         title={formatDateRange(week, today)}
@@ -31,5 +29,3 @@ export function WeekStrip({ week, onChangeWeek, ...gridProps }: WeekStripProps):
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingBottom: spacing.sm } });

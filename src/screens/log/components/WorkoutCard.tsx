@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { LogEntry } from '@/application/workoutLog';
 import { BodyThumbnail } from '@/components/body/BodyThumbnail';
 import { listWorkedMuscles } from '@/domain/workoutTotals';
@@ -20,11 +20,14 @@ import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
 import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
-import { layout, spacing } from '@/ui/theme/tokens';
+import { layout, size, spacing } from '@/ui/theme/tokens';
 import { listWorkoutFigures } from './workoutFigures';
 
 /** More muscles would widen the crop to the whole body. */
 const MAX_CROPPED_MUSCLE_COUNT = 3;
+const WIDE_THUMBNAIL_SIZE = 72;
+/** On a narrower screen the figures need the room of the chevron to stay on one line. */
+const MIN_WIDE_WIDTH = 375;
 
 type WorkoutCardProps = { entry: LogEntry };
 
@@ -32,6 +35,7 @@ export function WorkoutCard({ entry }: WorkoutCardProps): ReactElement {
   const { workout, totals, recordCount } = entry;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isNarrow = useWindowDimensions().width < MIN_WIDE_WIDTH;
   const today = useToday();
   const figures = listWorkoutFigures(totals, useWeightUnit());
   const { getExercise } = useStoreValue('catalog');
@@ -41,6 +45,7 @@ export function WorkoutCard({ entry }: WorkoutCardProps): ReactElement {
   return (
     <Card
       padding="md"
+      gap="md"
       aria-label={joinDetails([workout.name, start, ...figures.map(formatQuantity), recordText])}
       onPress={() => navigation.navigate('WorkoutDetail', { workoutId: workout.id })}
       style={styles.card}
@@ -48,7 +53,7 @@ export function WorkoutCard({ entry }: WorkoutCardProps): ReactElement {
       <BodyThumbnail
         primaryMuscles={muscleIds.slice(0, MAX_CROPPED_MUSCLE_COUNT)}
         secondaryMuscles={muscleIds}
-        size={72}
+        size={isNarrow ? size.thumbnail : WIDE_THUMBNAIL_SIZE}
       />
       <Stack gap="xxs" flex={1}>
         <Row wrap style={styles.titleRow}>
@@ -66,7 +71,7 @@ export function WorkoutCard({ entry }: WorkoutCardProps): ReactElement {
           ))}
         </Row>
       </Stack>
-      <Icon icon={ChevronRight} color="textSecondary" size={18} />
+      {!isNarrow && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
     </Card>
   );
 }
@@ -75,7 +80,6 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    columnGap: spacing.md,
     marginBottom: layout.listGap,
   },
   titleRow: { rowGap: spacing.xxs },

@@ -1,0 +1,80 @@
+import type { Application } from '@/application/application';
+import { createPastWorkout, saveEditedWorkout } from '@/application/finishedWorkoutEditing';
+import { addCalendarDays, MINUTE_MS, toLocalDate } from '@/domain/calendar';
+import type { SetEntry } from '@/domain/workout';
+import { createSet } from '@/domain/workoutPlan';
+import type { Scenario } from './scenario';
+
+type ExerciseSketch = {
+  exerciseId: string;
+  sets: Partial<SetEntry>[];
+  note?: string;
+  supersetId?: string;
+};
+type WorkoutSketch = {
+  name: string;
+  note?: string;
+  daysAgo: number;
+  minutes: number;
+  exercises: ExerciseSketch[];
+};
+
+const INTERVAL = { reps: 0, durationSec: 40 };
+
+const WORKOUTS: WorkoutSketch[] = [
+  {
+    name: 'Saturday heavy full body session with the whole powerlifting club',
+    note: 'Slept well. Bar speed was good until the last squat, so add 2.5 kg next time.',
+    daysAgo: 0,
+    minutes: 154,
+    exercises: [
+      {
+        exerciseId: 'barbell-bench-press',
+        note: 'Pause the first rep',
+        sets: [
+          { kind: 'warmup', weightKg: 60 },
+          { weightKg: 102.5, reps: 5, rpe: 8.5 },
+          { weightKg: 82.25, reps: 12, technique: 'drop', rpe: 10, note: 'Needed a spotter' },
+        ],
+      },
+      { exerciseId: 'machine-leg-press', sets: [{ weightKg: 1000, reps: 100 }] },
+      { exerciseId: 'pull-up', supersetId: 'superset', sets: [{ weightKg: 10 }, { reps: 12 }] },
+      { exerciseId: 'plank', supersetId: 'superset', sets: [{ reps: 1, durationSec: 95 }] },
+    ],
+  },
+  {
+    name: 'Lunch circuit',
+    daysAgo: 2,
+    minutes: 4,
+    exercises: ['push-up', 'burpee'].map(exerciseId => ({
+      exerciseId,
+      sets: [INTERVAL, INTERVAL],
+    })),
+  },
+];
+
+function saveSketch(application: Application, sketch: WorkoutSketch): void {
+  const { clock, createId } = application.services;
+  const { name, note = '', daysAgo, minutes } = sketch;
+  const date = addCalendarDays(toLocalDate(clock.getTime()), -daysAgo);
+  const workout = createPastWorkout(application, name, date);
+  const exercises = sketch.exercises.map(({ exerciseId, sets, ...fields }) => ({
+    id: createId(),
+    exerciseId,
+    note: '',
+    restSec: 120,
+    supersetId: null,
+    repRange: null,
+    ...fields,
+    sets: sets.map(set => ({
+      ...createSet(createId(), { kind: 'working', weightKg: 0, reps: 8, durationSec: null }),
+      ...set,
+    })),
+  }));
+  const schedule = { ...workout, startedAt: workout.endedAt - minutes * MINUTE_MS };
+  saveEditedWorkout(application, workout, { name, note, schedule, exercises });
+}
+
+/** A workout with long text, extreme numbers and every kind of set, and one of HIIT intervals. */
+export const addUnusualWorkouts: Scenario = application =>
+  WORKOUTS.forEach(sketch => saveSketch(application, sketch));
