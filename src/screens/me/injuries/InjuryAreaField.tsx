@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { INJURY_AREAS, type InjuryArea } from '@/domain/injury';
 import { Chip } from '@/ui/Chip';
-import { Row } from '@/ui/layout/Row';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { spacing } from '@/ui/theme/tokens';
 
@@ -14,7 +13,7 @@ export function InjuryAreaField({ value, onChange }: InjuryAreaFieldProps): Reac
   return (
     <>
       <SectionHeader variant="label" title={t('injuries.area')} />
-      <Row wrap gap="none" role="radiogroup" aria-label={t('injuries.area')} style={styles.chips}>
+      <View role="radiogroup" aria-label={t('injuries.area')} style={styles.chips}>
         {INJURY_AREAS.map(area => (
           <Chip
             key={area}
@@ -24,9 +23,11 @@ export function InjuryAreaField({ value, onChange }: InjuryAreaFieldProps): Reac
             onPress={() => onChange(area)}
           />
         ))}
-      </Row>
+      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});
