@@ -55,6 +55,11 @@ const config: ExpoConfig = {
         dark: { image: `${IDENTITY_DIRECTORY}/splash-dark.png`, backgroundColor: '#121110' },
       },
     ],
+    './plugins/withoutPushEntitlement',
+    [
+      'expo-notifications',
+      { icon: `${IDENTITY_DIRECTORY}/notification-icon.png`, color: '#C4491F' },
+    ],
     'react-native-health-connect',
     './plugins/withHealthRationale',
     './plugins/withoutReleaseInternet',

@@ -12,6 +12,10 @@ import {
 } from './fakeAnalytics';
 import { createFakeHealthSource, type FakeHealthSource } from './fakeHealthSource';
 import { createFakeKeyValueStore, type FakeKeyValueStore } from './fakeKeyValueStore';
+import {
+  createFakeNotificationScheduler,
+  type FakeNotificationScheduler,
+} from './fakeNotificationScheduler';
 
 type FakeHaptics = Haptics & { playedEffects: HapticEffect[] };
 type FakeKeepAwake = KeepAwake & { activeTags: Set<string> };
@@ -24,6 +28,7 @@ export type FakeServices = Services & {
   healthSource: FakeHealthSource;
   keepAwake: FakeKeepAwake;
   keyValueStore: FakeKeyValueStore;
+  notificationScheduler: FakeNotificationScheduler;
   snapshotFiles: FakeFileStore;
 };
 
@@ -60,6 +65,7 @@ export function createFakeServices(overrides: Partial<FakeServices> = {}): FakeS
     healthSource: createFakeHealthSource(),
     keepAwake: createFakeKeepAwake(),
     keyValueStore: createFakeKeyValueStore(),
+    notificationScheduler: createFakeNotificationScheduler(),
     snapshotFiles: createFakeFileStore(),
     readBodyModel: () => Promise.reject(new Error('readBodyModel must be passed in overrides')),
     ...overrides,

@@ -1,6 +1,12 @@
 import type { FakeServices } from '@dev/fakes/fakeServices';
 import { openApplication } from '@/application/openApplication';
 import { addCustomExercises } from './customExercises';
+import {
+  startEmptyWorkout,
+  startLongWorkout,
+  startUpperWorkout,
+  startIdleWorkout,
+} from './activeWorkouts';
 import { addDemoHistory } from './demoHistory';
 import { addHealthSamples, addShortSleep } from './healthSamples';
 import { addKneeInjury } from './kneeInjury';
@@ -15,6 +21,10 @@ import { clearWeeklyMinimums } from './weeklyTargets';
 const SCENARIOS: Record<string, Scenario> = {
   ...PROGRAM_SCENARIOS,
   'custom-exercises': addCustomExercises,
+  'active-workout': startUpperWorkout,
+  'empty-workout': startEmptyWorkout,
+  'idle-workout': startIdleWorkout,
+  'long-workout': startLongWorkout,
   'damaged-record': addDamagedRecord,
   demo: (application, services) => {
     addDemoHistory(application, services);

@@ -4,7 +4,7 @@ import { findSetRecord } from '@/domain/setRecord';
 import { listExerciseSets, type WorkoutExercise } from '@/domain/workout';
 import { findSet, planReplacement, replaceRemainingSets } from '@/domain/workoutEditing';
 import type { Application } from './application';
-import { createWorkoutExercise } from './workoutLifecycle';
+import { createActiveExercise } from './workoutLifecycle';
 
 function isRecordSet({ stores }: Application, setId: string): boolean {
   const { workout } = stores.activeWorkout.getValue();
@@ -41,7 +41,7 @@ export function swapActiveExercise(
 ): void {
   const openSets = workoutExercise.sets.filter(set => !set.done);
   const planned = planReplacement(workoutExercise, openSets, exercise);
-  const replacement = createWorkoutExercise(application, planned);
+  const replacement = createActiveExercise(application, planned);
   application.stores.activeWorkout.updateWorkout(workout => ({
     ...applyContentEdit(workout, content =>
       replaceRemainingSets(content, workoutExercise.id, replacement),

@@ -1,5 +1,6 @@
 import { toLocalDate, type Timestamp } from '@/domain/calendar';
 import { getExercisePreference } from '@/domain/exercisePreference';
+import { applyTargets } from '@/domain/progression';
 import {
   toFinishedWorkout,
   type ActiveWorkout,
@@ -15,6 +16,7 @@ import {
   type WorkoutPlan,
 } from '@/domain/workoutPlan';
 import type { Application } from './application';
+import { findProgression } from './exerciseProgression';
 import { advanceRunOfWorkout } from './programRuns';
 
 /** Returns `planned` with its rows prefilled from the previous performance. */
@@ -39,6 +41,28 @@ export function createWorkoutExercise(
   };
 }
 
+/** Like `createWorkoutExercise`, with today's progression applied to the rows. */
+export function createActiveExercise(
+  application: Application,
+  planned: PlannedExercise,
+): WorkoutExercise {
+  const { catalog, exercisePreferences, history, settings } = application.stores;
+  const workoutExercise = createWorkoutExercise(application, planned);
+  const exercise = catalog.getValue().getExercise(planned.exerciseId);
+  const unit =
+    getExercisePreference(exercisePreferences.getValue(), exercise.id).unit ??
+    settings.getValue().unit;
+  const progression = findProgression(history.getValue(), {
+    exercise,
+    repRange: planned.repRange,
+    unit,
+  });
+  return {
+    ...workoutExercise,
+    sets: applyTargets(workoutExercise.sets, progression?.targets ?? []),
+  };
+}
+
 export function startWorkout(application: Application, plan: WorkoutPlan): ActiveWorkout {
   const { services, stores } = application;
   const activeWorkout = stores.activeWorkout.getValue().workout;
@@ -57,7 +81,7 @@ export function startWorkout(application: Application, plan: WorkoutPlan): Activ
     localDate: toLocalDate(startedAt),
     programRunId: plan.program?.runId ?? null,
     programPosition: plan.program?.position ?? null,
-    exercises: plan.exercises.map(planned => createWorkoutExercise(application, planned)),
+    exercises: plan.exercises.map(planned => createActiveExercise(application, planned)),
     restTimer: null,
     holdTimer: null,
     selectedExerciseId: null,
@@ -71,7 +95,7 @@ export function addExercisesToActiveWorkout(
   application: Application,
   plannedExercises: readonly PlannedExercise[],
 ): void {
-  const exercises = plannedExercises.map(planned => createWorkoutExercise(application, planned));
+  const exercises = plannedExercises.map(planned => createActiveExercise(application, planned));
   application.stores.activeWorkout.updateWorkout(workout => ({
     ...workout,
     exercises: [...workout.exercises, ...exercises],

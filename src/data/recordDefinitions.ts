@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { HealthImportStatus } from '@/domain/healthImport';
 import type { BuilderInputs } from '@/domain/session-builder/builderInputs';
 import type { Timestamp } from '@/domain/calendar';
+import type { PlateInventories } from '@/domain/plates';
 import type { Settings } from '@/domain/settings';
 import type { ActiveWorkout } from '@/domain/workout';
 import { customExerciseSchema, exercisePreferenceSchema } from './schemas/exerciseSchemas';
@@ -18,6 +19,7 @@ import {
   volumeTargetSchema,
 } from './schemas/profileSchemas';
 import { timestampSchema } from './schemas/primitives';
+import { plateInventoriesSchema } from './schemas/plateSchemas';
 import { activeWorkoutSchema } from './schemas/workoutSchemas';
 import { damageCountsSchema, type DamageCounts } from './storage/damageCounts';
 import type { StoredRecord } from './storedRecord';
@@ -30,6 +32,10 @@ export const settingsRecord: StoredRecord<Settings> = { key: 'settings', schema:
 export const healthImportStatusRecord: StoredRecord<HealthImportStatus> = {
   key: 'health-import-status',
   schema: healthImportStatusSchema,
+};
+export const plateInventoriesRecord: StoredRecord<PlateInventories> = {
+  key: 'plate-inventories',
+  schema: plateInventoriesSchema,
 };
 export const activeWorkoutRecord: StoredRecord<ActiveWorkout> = {
   key: 'active-workout',

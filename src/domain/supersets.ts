@@ -27,3 +27,29 @@ export function findSupersetGroup(
     groupSupersets(exercises).find(group => group.some(({ id }) => id === workoutExerciseId)) ?? []
   );
 }
+
+function assignSupersetId(
+  exercises: readonly WorkoutExercise[],
+  members: readonly WorkoutExercise[],
+  supersetId: string | null,
+): WorkoutExercise[] {
+  return exercises.map(item => (members.includes(item) ? { ...item, supersetId } : item));
+}
+
+/** Joins the group of `workoutExerciseId` and the group after it under the new `supersetId`. */
+export function linkWithNextGroup(
+  exercises: readonly WorkoutExercise[],
+  workoutExerciseId: string,
+  supersetId: string,
+): WorkoutExercise[] {
+  const groups = groupSupersets(exercises);
+  const index = groups.findIndex(group => group.some(({ id }) => id === workoutExerciseId));
+  return assignSupersetId(exercises, groups.slice(index, index + 2).flat(), supersetId);
+}
+
+export function splitSuperset(
+  exercises: readonly WorkoutExercise[],
+  workoutExerciseId: string,
+): WorkoutExercise[] {
+  return assignSupersetId(exercises, findSupersetGroup(exercises, workoutExerciseId), null);
+}

@@ -1,5 +1,6 @@
-import { useWorkoutTimers } from '@/features/runner/timers/useWorkoutTimers';
 import { useState } from 'react';
+import { useRestAlerts } from '@/features/runner/timers/useRestAlerts';
+import { useWorkoutTimers } from '@/features/runner/timers/useWorkoutTimers';
 import { useAppStateChange } from '@/hooks/useAppStateChange';
 import type { NavigationRef } from '@/navigation/routes';
 import { useHealthRationale } from './useHealthRationale';
@@ -16,9 +17,10 @@ export function BackgroundTasks({ navigationRef }: BackgroundTasksProps): null {
   useAppStateChange(setIsInForeground);
   useHealthRationale(navigationRef);
   useHealthSync(isInForeground);
+  useRestAlerts();
   useSnapshotUpdates();
   useTimeRefresh();
   useUsageAnalytics(navigationRef, isInForeground);
-  useWorkoutTimers();
+  useWorkoutTimers(isInForeground);
   return null;
 }

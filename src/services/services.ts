@@ -8,6 +8,7 @@ import type { Haptics } from './haptics';
 import type { HealthSource } from './healthSource';
 import type { KeepAwake } from './keepAwake';
 import type { KeyValueStore } from './keyValueStore';
+import type { NotificationScheduler } from './notificationScheduler';
 
 /** Everything that the app needs from the device. */
 export type Services = {
@@ -23,6 +24,7 @@ export type Services = {
   healthSource: HealthSource;
   keepAwake: KeepAwake;
   keyValueStore: KeyValueStore;
+  notificationScheduler: NotificationScheduler;
   /** Returns the bytes of the bundled 3D body, a GLB file. */
   readBodyModel: () => Promise<ArrayBuffer>;
   snapshotFiles: FileStore;

@@ -17,6 +17,7 @@ import {
   injuriesRecord,
   lastExportTimeRecord,
   mapHintDismissedRecord,
+  plateInventoriesRecord,
   programRunsRecord,
   routinesRecord,
   settingsRecord,
@@ -31,6 +32,7 @@ import { INITIAL_HEALTH_IMPORT_STATUS, type HealthImportStatus } from '@/domain/
 import type { HiitCircuit } from '@/domain/hiitCircuit';
 import type { ImportBatch } from '@/domain/importBatch';
 import type { Injury } from '@/domain/injury';
+import { DEFAULT_PLATE_INVENTORIES, type PlateInventories } from '@/domain/plates';
 import type { ProgramRun } from '@/domain/programRun';
 import { DEFAULT_BUILDER_INPUTS, type BuilderInputs } from '@/domain/session-builder/builderInputs';
 import type { Settings } from '@/domain/settings';
@@ -63,6 +65,7 @@ export type Stores = {
   injuries: RecordStore<readonly Injury[]>;
   lastExportTime: RecordStore<Timestamp | null>;
   isMapHintDismissed: RecordStore<boolean>;
+  plateInventories: RecordStore<PlateInventories>;
   programRuns: RecordStore<readonly ProgramRun[]>;
   routines: RecordStore<readonly Routine[]>;
   settings: RecordStore<Settings>;
@@ -101,6 +104,11 @@ export function createStores(
     injuries: createRecordStore(database, injuriesRecord, []),
     lastExportTime: createRecordStore(database, lastExportTimeRecord, null),
     isMapHintDismissed: createRecordStore(database, mapHintDismissedRecord, false),
+    plateInventories: createRecordStore(
+      database,
+      plateInventoriesRecord,
+      DEFAULT_PLATE_INVENTORIES,
+    ),
     programRuns: createRecordStore(database, programRunsRecord, []),
     routines: createRecordStore(database, routinesRecord, []),
     settings: createRecordStore(database, settingsRecord, defaultSettings),

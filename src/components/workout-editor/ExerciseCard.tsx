@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ExerciseSwapModal } from '@/components/exercise/ExerciseSwapModal';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useStoreValue } from '@/hooks/useStoreValue';
 import { formatTarget, joinDetails } from '@/i18n/formatTraining';
 import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
@@ -43,6 +44,7 @@ export function ExerciseCard({
   const navigation = useAppNavigation();
   const [overlay, setOverlay] = useState<'menu' | 'note' | 'swap'>();
   const { moveBy, saveNote, swapFor, removeWithUndo } = useExerciseActions(outline);
+  const { equipment } = useStoreValue('builderInputs');
   const { id, exercise, note } = outline;
   const closeOverlay = () => setOverlay(undefined);
   const menuActions: SheetAction[] = [
@@ -110,6 +112,7 @@ export function ExerciseCard({
       )}
       <ExerciseSwapModal
         exercise={overlay === 'swap' ? exercise : undefined}
+        equipment={equipment}
         onClose={closeOverlay}
         onPick={swapFor}
       />

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -10,6 +11,7 @@ import { IconButton } from '@/ui/IconButton';
 import { ActionSheet } from '@/ui/overlays/ActionSheet';
 import { DiscardDialog } from './ending/DiscardDialog';
 import { useWorkoutEnding } from './ending/useWorkoutEnding';
+import { RestAlertsDialog } from './timers/RestAlertsDialog';
 
 type WorkoutMenuProps = { name: string; note: string };
 
@@ -17,7 +19,7 @@ export function WorkoutMenu({ name, note }: WorkoutMenuProps): ReactElement {
   const { t } = useTranslation();
   const { activeWorkout } = useApplication().stores;
   const { discardAndClose } = useWorkoutEnding();
-  const [overlay, setOverlay] = useState<'menu' | 'name' | 'note' | 'discard'>();
+  const [overlay, setOverlay] = useState<'menu' | 'name' | 'note' | 'alerts' | 'discard'>();
   const closeOverlay = () => setOverlay(undefined);
   return (
     <>
@@ -34,6 +36,7 @@ export function WorkoutMenu({ name, note }: WorkoutMenuProps): ReactElement {
             icon: StickyNote,
             onPress: () => setOverlay('note'),
           },
+          { label: t('runner.alerts.title'), icon: Bell, onPress: () => setOverlay('alerts') },
           {
             label: t('runner.end.discardWorkout'),
             icon: Trash,
@@ -51,6 +54,7 @@ export function WorkoutMenu({ name, note }: WorkoutMenuProps): ReactElement {
           onClose={closeOverlay}
         />
       )}
+      {overlay === 'alerts' && <RestAlertsDialog onClose={closeOverlay} />}
       {overlay === 'discard' && (
         <DiscardDialog onConfirm={discardAndClose} onClose={closeOverlay} />
       )}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Application } from '@/application/application';
 import { logSet, swapActiveExercise, unlogSet } from '@/application/setLogging';
-import { createWorkoutExercise } from '@/application/workoutLifecycle';
+import { createActiveExercise } from '@/application/workoutLifecycle';
 import { getFieldName, useSetDraftsForm } from '@/components/workout-editor/setDrafts';
 import type { WorkoutEditor } from '@/components/workout-editor/workoutEditor';
 import { applyContentEdit } from '@/domain/activeWorkout';
@@ -43,7 +43,7 @@ function createRunnerEditor(application: Application, form: WorkoutEditor['form'
     getContent,
     subscribe: activeWorkout.state.subscribe,
     updateContent: edit => activeWorkout.updateWorkout(workout => applyContentEdit(workout, edit)),
-    createExercise: planned => createWorkoutExercise(application, planned),
+    createExercise: planned => createActiveExercise(application, planned),
     swapExercise: (workoutExercise, exercise) =>
       swapActiveExercise(application, workoutExercise, exercise),
     form,

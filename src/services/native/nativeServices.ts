@@ -13,6 +13,7 @@ import { createNativeConnectivity } from './nativeConnectivity';
 import { nativeHaptics } from './nativeHaptics';
 import { nativeHealthSource } from './nativeHealthSource';
 import { nativeKeepAwake } from './nativeKeepAwake';
+import { nativeNotificationScheduler } from './nativeNotificationScheduler';
 
 const UUID_BYTE_COUNT = 16;
 
@@ -29,6 +30,7 @@ export function createNativeServices(): Services {
     healthSource: nativeHealthSource,
     keepAwake: nativeKeepAwake,
     keyValueStore: createMmkvStore(),
+    notificationScheduler: nativeNotificationScheduler,
     readBodyModel: readBundledBodyModel,
     snapshotFiles: createNativeFileStore(new Directory(Paths.document, 'snapshot')),
   };
