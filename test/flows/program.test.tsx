@@ -52,7 +52,9 @@ describe('the detail', () => {
   it('shows the weekly sets of each muscle against its target', async () => {
     await openProgram(/Full body/);
 
-    expect(screen.getByLabelText(/^Chest.*10 sets.*In range/)).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText('Chest, 10 hard sets, In range, target 10 to 20'),
+    ).toBeOnTheScreen();
   });
 });
 

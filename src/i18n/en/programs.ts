@@ -53,9 +53,6 @@ export const programs = {
   swap: 'Swap {{name}}',
   swappedFrom: 'instead of {{name}}',
   weeklySets: 'Weekly sets per muscle',
-  weeklySetsRow: '{{muscle}}, {{sets}} sets, {{status}}',
-  weeklySetsNote:
-    'A full bar is the top of your weekly target. A set counts as half for a muscle that assists.',
   about: 'About this program',
   schedule: 'Schedule',
   progression: 'How to progress',

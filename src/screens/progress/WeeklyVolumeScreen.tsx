@@ -13,7 +13,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
 import { DetailScreen } from '@/ui/layout/DetailScreen';
-import { VolumeChart } from './components/VolumeChart';
+import { VolumeChart } from '@/components/volume/VolumeChart';
 import { useWeekVolume } from './useWeekVolume';
 
 export function WeeklyVolumeScreen({ navigation }: ScreenProps<'WeeklyVolume'>): ReactElement {

@@ -8,7 +8,7 @@ import { useWeekVolume } from '@/screens/progress/useWeekVolume';
 import { Card } from '@/ui/Card';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { spacing } from '@/ui/theme/tokens';
-import { VolumeChart } from './VolumeChart';
+import { VolumeChart } from '@/components/volume/VolumeChart';
 
 const VISIBLE_MUSCLE_COUNT = 6;
 
