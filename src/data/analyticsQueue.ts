@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { AnalyticsBatch, TimedAnalyticsEvent } from '@/domain/analyticsEvent';
 import type { KeyValueStore } from '@/services/keyValueStore';
 import { timestampSchema as time } from './schemas/primitives';
+import { ANALYTICS_KEY_PREFIX } from './storageKeys';
 import { parseStoredValue } from './storedRecord';
 
 export type AnalyticsQueue = {
@@ -12,7 +13,7 @@ export type AnalyticsQueue = {
   clear: () => void;
 };
 
-const QUEUE_KEY = 'analytics/queue';
+const QUEUE_KEY = `${ANALYTICS_KEY_PREFIX}queue`;
 const MAX_EVENT_COUNT = 200;
 
 const batchSchema: z.ZodType<AnalyticsBatch> = z.object({

@@ -8,11 +8,13 @@ export const WORKOUT_KEY_PREFIX = 'workout/';
 /** Data that can be rebuilt from the workouts. */
 export const INDEX_KEY_PREFIX = 'index/';
 export const QUARANTINE_KEY_PREFIX = 'quarantine/';
+/** Written directly to the key-value store, outside any commit. */
+export const ANALYTICS_KEY_PREFIX = 'analytics/';
 
 const EXPENDABLE_KEY_PREFIXES = [
   INDEX_KEY_PREFIX,
   QUARANTINE_KEY_PREFIX,
-  'analytics/',
+  ANALYTICS_KEY_PREFIX,
   JOURNAL_KEY,
   SNAPSHOT_STATE_KEY,
   REPAIR_REQUIRED_KEY,

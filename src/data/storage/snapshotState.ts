@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isUserDataKey, SNAPSHOT_STATE_KEY } from '@/data/storageKeys';
+import { ANALYTICS_KEY_PREFIX, isUserDataKey, SNAPSHOT_STATE_KEY } from '@/data/storageKeys';
 import { parseStoredValue } from '@/data/storedRecord';
 import { hashText } from '@/domain/hash';
 import type { Changes, TextStore } from './textStore';
@@ -30,10 +30,14 @@ export function readSnapshotState(store: TextStore): SnapshotState | undefined {
   return parseStoredValue(store.getString(SNAPSHOT_STATE_KEY), snapshotStateSchema);
 }
 
+function isChecksummedKey(key: string): boolean {
+  return key !== SNAPSHOT_STATE_KEY && !key.startsWith(ANALYTICS_KEY_PREFIX);
+}
+
 export function computeKeyChecksum(store: TextStore): number {
   return store
     .listKeys('')
-    .filter(key => key !== SNAPSHOT_STATE_KEY)
+    .filter(isChecksummedKey)
     .reduce((checksum, key) => checksum ^ hashText(key), 0);
 }
 
@@ -43,7 +47,7 @@ export function commitWithState(store: TextStore, state: SnapshotState, changes:
   const pendingKeys = { ...state.pendingKeys };
   changes.forEach((text, key) => {
     const exists = store.getString(key) !== undefined;
-    if (exists !== (text !== null)) {
+    if (isChecksummedKey(key) && exists !== (text !== null)) {
       keyChecksum ^= hashText(key);
     }
     if (isUserDataKey(key)) {
