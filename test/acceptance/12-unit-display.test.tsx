@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createHistoryScenario } from '@test/fixtures/history';
 import { createWorkoutFixture } from '@test/fixtures/workouts';
-import {
-  enterText,
-  openTab,
-  pressButton,
-  readStores,
-  renderApp,
-  user,
-} from '@test/support/renderApp';
+import { openTab, pressButton, readStores, renderApp, user } from '@test/support/renderApp';
 
 const workout = createWorkoutFixture(
   { 'barbell-bench-press': [{ weightKg: 100, reps: 5 }] },
@@ -35,7 +28,7 @@ it('keeps the stored kilograms when the workout is edited in pounds', async () =
   const readWorkout = await openWorkoutInPounds();
 
   await pressButton('Edit');
-  await enterText(/set 1 reps$/, '6');
+  await user.paste(screen.getByLabelText(/set 1 reps$/), '6');
   await pressButton('Save');
 
   expect(readWorkout().exercises[0].sets[0]).toMatchObject({ weightKg: 100, reps: 6 });

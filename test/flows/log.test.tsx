@@ -169,7 +169,7 @@ describe('summary', () => {
     await pressButton('Previous week');
     await pressButton(/^Old push/);
     await pressButton('Repeat');
-    await enterText(`${BENCH_NAME} set 1 weight`, '100');
+    await user.paste(screen.getByLabelText(`${BENCH_NAME} set 1 weight`), '100');
     await user.press(screen.getByLabelText(`${BENCH_NAME} set 1 done`));
     await pressButton('Finish');
     await advanceTime(1000);
@@ -207,7 +207,7 @@ describe('editor', () => {
   it('recomputes the records after a weight is lowered', async () => {
     const services = await openEditor();
 
-    await enterText(`${BENCH_NAME} set 1 weight`, '80');
+    await user.paste(screen.getByLabelText(`${BENCH_NAME} set 1 weight`), '80');
     await pressButton('Save');
 
     expect(readHistory(services).listRecords()).toContainEqual(
@@ -241,7 +241,7 @@ describe('editor', () => {
   ])('disables Save while "%s" is "%s"', async (label, text) => {
     await openEditor();
 
-    await enterText(label, text);
+    await user.paste(screen.getByLabelText(label), text);
 
     expect(queryButton('Save')).toBeDisabled();
   });

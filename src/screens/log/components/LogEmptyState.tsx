@@ -1,7 +1,7 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { ExercisePicture } from '@/components/exercise/ExercisePicture';
 import type { LocalDate } from '@/domain/calendar';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -13,6 +13,9 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { layout, spacing } from '@/ui/theme/tokens';
 
+/** On a shorter screen the picture would push the buttons out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 780;
+
 type LogEmptyStateProps = {
   hasWorkouts: boolean;
   selectedDate?: LocalDate;
@@ -23,11 +26,12 @@ function NoWorkoutsState(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { launchFreeWorkout } = useWorkoutLauncher();
+  const hasRoom = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
   const exercise = useStoreValue('catalog').getExercise('barbell-bench-press');
   return (
     <>
       <EmptyState
-        illustration={<ExercisePicture exercise={exercise} kind="start" size={160} />}
+        illustration={hasRoom && <ExercisePicture exercise={exercise} kind="start" size={160} />}
         title={t('log.empty.title')}
         message={t('log.empty.message')}
         action={{
