@@ -6,6 +6,7 @@ type NamedExercise = Pick<ExerciseDefinition, 'name' | 'aliases'>;
 const SPELLING_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\b(db|dumbell|dumbel)\b/g, 'dumbbell'],
   [/\bbb\b/g, 'barbell'],
+  [/\bsitting\b/g, 'seated'],
   [/\bkb\b/g, 'kettlebell'],
   [/\b(banded|resistance band)\b/g, 'band'],
   [/\bsmith machine\b/g, 'smith'],

@@ -125,7 +125,7 @@ export const fileProblem = {
 } as const;
 
 export const rowProblem = {
-  date: 'Line {{line}}: “{{value}}” isn’t a date that Sinew can read.',
+  date: 'Line {{line}}: “{{value}}” isn’t a date. Save dates as year-month-day.',
   exercise: 'Line {{line}}: the exercise name is missing.',
   number: 'Line {{line}}: “{{value}}” under {{column}} isn’t a number.',
   ambiguousNumber:
