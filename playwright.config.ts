@@ -24,8 +24,13 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     launchOptions: {
       executablePath: (process.env.CHROMIUM_PATH as string | undefined) ?? findChromium(),
-      // Software WebGL, for machines with no GPU.
-      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+      // Software WebGL, for machines with no GPU. Pages draw faster without it.
+      args: [
+        '--use-angle=swiftshader',
+        '--enable-unsafe-swiftshader',
+        '--disable-gpu-compositing',
+        '--disable-gpu-rasterization',
+      ],
     },
   },
   projects: [

@@ -14,7 +14,9 @@ import {
 } from '@test/support/renderApp';
 
 const addWorkout = ({ stores }) =>
-  stores.history.getValue().saveWorkouts([createWorkoutFixture({ 'pull-up': [{}] }, { name: 'Back day' })]);
+  stores.history
+    .getValue()
+    .saveWorkouts([createWorkoutFixture({ 'pull-up': [{}] }, { name: 'Back day' })]);
 
 const countWorkouts = services => readStores(services).history.getValue().countWorkouts();
 

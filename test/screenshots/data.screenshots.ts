@@ -17,7 +17,9 @@ const UNTIDY_CSV = [
 async function chooseFile(page: Page, buttonName: string, text: string) {
   const chooser = page.waitForEvent('filechooser');
   await pressButton(page, buttonName);
-  await (await chooser).setFiles({ name: 'file', mimeType: 'text/plain', buffer: Buffer.from(text) });
+  await (
+    await chooser
+  ).setFiles({ name: 'file', mimeType: 'text/plain', buffer: Buffer.from(text) });
 }
 
 test('import', async ({ page }) => {
@@ -59,7 +61,11 @@ test('restore and delete', async ({ page }) => {
 
   await pressButton(page, 'Restore a backup');
   await captureScreen(page, 'restore', 'empty');
-  await chooseFile(page, 'Choose a file', readFileSync('test/fixtures/format-1/export.json', 'utf8'));
+  await chooseFile(
+    page,
+    'Choose a file',
+    readFileSync('test/fixtures/format-1/export.json', 'utf8'),
+  );
   await page.getByText('To be added').waitFor();
   await captureScreen(page, 'restore', 'preview', { narrow: true });
 });

@@ -69,7 +69,10 @@ test('summary with records', async ({ page }) => {
   await pressButton(page, 'Finish');
   await pressButton(page, /^Finish/);
   await page.getByText('Workout done').waitFor();
-  await page.getByLabel(/^54 min, /).getByText('54', { exact: true }).waitFor();
+  await page
+    .getByLabel(/^54 min, /)
+    .getByText('54', { exact: true })
+    .waitFor();
   await captureScreen(page, 'workout-summary', 'records', { narrow: true });
   await pressButton(page, 'Add note');
   await captureScreen(page, 'workout-summary', 'note');

@@ -1,7 +1,20 @@
 import fc from 'fast-check';
 
 const insertions = fc.oneof(
-  fc.constantFrom('', '"', ',', ';', '\n', '-', '.', '0', '99999999999999999999', 'null', '{', '[]'),
+  fc.constantFrom(
+    '',
+    '"',
+    ',',
+    ';',
+    '\n',
+    '-',
+    '.',
+    '0',
+    '99999999999999999999',
+    'null',
+    '{',
+    '[]',
+  ),
   fc.string({ unit: 'binary', maxLength: 3 }),
 );
 

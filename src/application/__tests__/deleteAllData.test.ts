@@ -7,7 +7,11 @@ import { deleteAllData } from '@/application/deleteAllData';
 async function openUsedApplication() {
   const application = openTestApplication();
   addDemoHistory(application, application.services);
-  application.stores.settings.updateValue(settings => ({ ...settings, unit: 'lb', analytics: false }));
+  application.stores.settings.updateValue(settings => ({
+    ...settings,
+    unit: 'lb',
+    analytics: false,
+  }));
   await exportBackup(application);
   completeSnapshot(application);
   return application;
@@ -19,7 +23,11 @@ it('leaves no record in the store, no snapshot and no shared file', async () => 
   deleteAllData(application);
 
   const { keyValueStore, snapshotFiles, fileSharing } = application.services;
-  expect(keyValueStore.getAllKeys().sort()).toEqual(['format-version', 'settings', 'snapshot-state']);
+  expect(keyValueStore.getAllKeys().sort()).toEqual([
+    'format-version',
+    'settings',
+    'snapshot-state',
+  ]);
   expect(snapshotFiles.listFileNames()).toEqual([]);
   expect(fileSharing.sharedFiles).toEqual([]);
 });
@@ -29,7 +37,9 @@ it('is not repaired at the next launch', async () => {
 
   deleteAllData(application);
 
-  expect(openTestApplication(application.services).stores.history.getValue().countWorkouts()).toBe(0);
+  expect(openTestApplication(application.services).stores.history.getValue().countWorkouts()).toBe(
+    0,
+  );
 });
 
 it('resets the settings apart from an analytics opt-out', async () => {

@@ -40,7 +40,10 @@ const operationArbitrary = fc.oneof(
   }),
   fc
     .constantFrom('weight-reps', 'assisted-reps')
-    .map(measurement => application => saveCustomExercise(application, { ...customExercise, measurement })),
+    .map(
+      measurement => application =>
+        saveCustomExercise(application, { ...customExercise, measurement }),
+    ),
 );
 
 it('keeps indexes and records equal to a rebuild after any sequence of changes', async () => {

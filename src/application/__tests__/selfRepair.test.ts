@@ -1,6 +1,7 @@
 import { createInjuryFixture, createWorkoutFixture, NOW } from '@test/fixtures/workouts';
 import { openTestApplication } from '@test/support/openTestApplication';
 import { completeSnapshot, listWorkoutIds } from '@test/support/storage';
+import { recordEvent } from '@/application/usageAnalytics';
 import { HOUR_MS } from '@/domain/calendar';
 
 const injury = createInjuryFixture();
@@ -35,6 +36,16 @@ it('reports nothing for an intact store', () => {
   const report = openTestApplication(services).stores.damageReport.getValue();
 
   expect(report).toEqual({ restoredCount: 0, lostCount: 0 });
+});
+
+it('writes nothing at the launch of an intact store with queued analytics events', () => {
+  const { application, services } = openFilledApplication();
+  recordEvent(application, { name: 'app_open' });
+  const set = jest.spyOn(services.keyValueStore, 'set');
+
+  openTestApplication(services);
+
+  expect(set).not.toHaveBeenCalled();
 });
 
 describe('an emptied store', () => {

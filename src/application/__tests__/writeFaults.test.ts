@@ -20,7 +20,11 @@ function tickSet({ stores }, setIndex) {
     ...workout,
     exercises: workout.exercises.map(exercise => ({
       ...exercise,
-      sets: exercise.sets.with(setIndex, { ...exercise.sets[setIndex], done: true, completedAt: workout.startedAt }),
+      sets: exercise.sets.with(setIndex, {
+        ...exercise.sets[setIndex],
+        done: true,
+        completedAt: workout.startedAt,
+      }),
     })),
   }));
   if (stores.activeWorkout.getValue().hasSaveError) {
@@ -53,8 +57,16 @@ saveWorkout(otherPhone, 'other', [{}, {}, {}]);
 describe.each([
   ['autosave', application => tickSet(application, 1), { logged: 1, active: 2 }],
   ['Finish', application => finishWorkout(application), { logged: 2, active: 0 }],
-  ['an edit', application => saveWorkout(application, 'logged', [{}, {}]), { logged: 2, active: 1 }],
-  ['a restore', application => restoreBackup(application, createBackup(otherPhone)), { logged: 4, active: 1 }],
+  [
+    'an edit',
+    application => saveWorkout(application, 'logged', [{}, {}]),
+    { logged: 2, active: 1 },
+  ],
+  [
+    'a restore',
+    application => restoreBackup(application, createBackup(otherPhone)),
+    { logged: 4, active: 1 },
+  ],
 ])('%s', (_name, runOperation, expectedCounts) => {
   function runWithFault(writeCount) {
     const application = openTrainedApplication();

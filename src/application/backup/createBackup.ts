@@ -14,6 +14,7 @@ export function createBackup({ services, stores }: Application): Backup {
     exercisePreferences: stores.exercisePreferences.getValue(),
     hiitCircuits: stores.hiitCircuits.getValue(),
     injuries: stores.injuries.getValue(),
+    plateInventories: stores.plateInventories.getValue(),
     programRuns: stores.programRuns.getValue(),
     routines: stores.routines.getValue(),
     volumeTargets: stores.volumeTargets.getValue(),

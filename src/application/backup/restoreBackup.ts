@@ -83,6 +83,7 @@ export function restoreBackup(application: Application, backup: Backup): void {
       analytics: settings.analytics && backup.settings.analytics,
     }));
     stores.builderInputs.updateValue(() => backup.builderInputs);
+    stores.plateInventories.updateValue(() => backup.plateInventories);
     stores.lastExportTime.updateValue(time => time ?? Date.parse(backup.exportedAt));
     appendItems(stores.customExercises, missing.customExercises);
     appendItems(stores.exercisePreferences, missing.exercisePreferences);

@@ -1,6 +1,5 @@
 import type { Application } from '@/application/application';
 import { MAX_CSV_MB, readPickedFile } from '@/application/readPickedFile';
-import { BUNDLED_EXERCISES } from '@/content/catalog';
 import { hasBackupHeader } from '@/data/backup/backup';
 import { isInHistory } from '@/data/csv-import/duplicateWorkouts';
 import { matchExercises, type ExerciseMatches } from '@/data/csv-import/exerciseMatching';
@@ -43,7 +42,7 @@ export async function previewImport(
   const now = services.clock.getTime();
   return {
     ...file,
-    ...matchExercises(workouts, [...BUNDLED_EXERCISES, ...stores.customExercises.getValue()]),
+    ...matchExercises(workouts, stores.customExercises.getValue()),
     workouts,
     setCount: sets.length,
     duplicateCount: file.workouts.length - workouts.length,

@@ -17,6 +17,7 @@ const backupSchema = headerSchema.extend({
   exercisePreferences: records.exercisePreferencesRecord.schema,
   hiitCircuits: records.hiitCircuitsRecord.schema,
   injuries: records.injuriesRecord.schema,
+  plateInventories: records.plateInventoriesRecord.schema,
   programRuns: records.programRunsRecord.schema,
   routines: records.routinesRecord.schema,
   volumeTargets: records.volumeTargetsRecord.schema,

@@ -1,3 +1,4 @@
+import { BUNDLED_EXERCISES } from '@/content/catalog';
 import { groupBy } from '@/domain/collections';
 import type { Exercise, Measurement } from '@/domain/exercise';
 import { createExerciseNameMatcher, normalizeExerciseName } from '@/domain/exerciseName';
@@ -22,6 +23,10 @@ export type ExerciseMatches = {
   unknownExercises: readonly UnknownExercise[];
 };
 
+// This module loads with the first import, so these indexes are built once and not at launch.
+const findBundledMatch = createExerciseNameMatcher(BUNDLED_EXERCISES);
+const suggestExercise = createExerciseSuggester(BUNDLED_EXERCISES);
+
 function inferMeasurement(name: string, sets: readonly FileSet[]): Measurement {
   if (isAssistedName(name)) {
     return 'assisted-reps';
@@ -34,17 +39,19 @@ function inferMeasurement(name: string, sets: readonly FileSet[]): Measurement {
 
 export function matchExercises(
   workouts: readonly FileWorkout[],
-  exercises: readonly Exercise[],
+  customExercises: readonly Exercise[],
 ): ExerciseMatches {
-  const findExercise = createExerciseNameMatcher(exercises);
-  const suggestExercise = createExerciseSuggester(exercises.filter(({ isCustom }) => !isCustom));
+  const findCustomMatch = createExerciseNameMatcher(customExercises);
   const fileExercises = workouts.flatMap(workout => workout.exercises);
   const entries = [...groupBy(fileExercises, ({ name }) => name)]
     .map(([name, group]) => ({
       name,
       sets: group.flatMap(({ sets }) => sets),
       // A name with no letter or digit matches nothing but itself.
-      exercise: findExercise(name) ?? exercises.find(exercise => exercise.name === name),
+      exercise:
+        findBundledMatch(name) ??
+        findCustomMatch(name) ??
+        customExercises.find(exercise => exercise.name === name),
     }))
     .sort((first, second) => second.sets.length - first.sets.length);
 

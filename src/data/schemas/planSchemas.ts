@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PROGRAM_TEMPLATES } from '@/content/programs/programTemplates';
 import { EQUIPMENT } from '@/domain/exercise';
 import { BROAD_FOCUSES } from '@/domain/focus';
 import type { HiitCircuit } from '@/domain/hiitCircuit';
@@ -28,16 +29,26 @@ export const builderInputsSchema: z.ZodType<BuilderInputs> = z.object({
   equipment: z.array(z.enum(EQUIPMENT)),
 });
 
-export const programRunSchema: z.ZodType<ProgramRun> = z.object({
-  id: idSchema,
-  templateId: idSchema,
-  startDate: localDateSchema,
-  endDate: localDateSchema.nullable(),
-  currentWeek: z.int().min(1),
-  currentDay: z.int().min(1),
-  status: z.enum(['active', 'completed', 'abandoned']),
-  exerciseSwaps: z.record(idSchema, idSchema),
-});
+function isAtProgramDay({ templateId, currentWeek, currentDay }: ProgramRun): boolean {
+  const template = PROGRAM_TEMPLATES.find(({ id }) => id === templateId);
+  return template?.weeks[currentWeek - 1]?.days[currentDay - 1] !== undefined;
+}
+
+export const programRunSchema: z.ZodType<ProgramRun> = z
+  .object({
+    id: idSchema,
+    templateId: idSchema,
+    startDate: localDateSchema,
+    endDate: localDateSchema.nullable(),
+    currentWeek: z.int().min(1),
+    currentDay: z.int().min(1),
+    status: z.enum(['active', 'completed', 'abandoned']),
+    exerciseSwaps: z.record(idSchema, idSchema),
+  })
+  .refine(
+    isAtProgramDay,
+    'templateId, currentWeek and currentDay must name a day of a bundled program',
+  );
 
 export const hiitCircuitSchema: z.ZodType<HiitCircuit> = z.object({
   id: idSchema,

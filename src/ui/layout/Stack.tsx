@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { spacing, type SpacingToken } from '@/ui/theme/tokens';
 
 export type StackProps = ViewProps & {
@@ -19,8 +19,12 @@ export function Stack({
 }: StackProps): ReactElement {
   return (
     <View
-      style={[{ gap: spacing[gap], alignItems: align, justifyContent: justify, flex }, style]}
+      style={[{ alignItems: align, justifyContent: justify, flex }, gapStyles[gap], style]}
       {...props}
     />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([token, gap]) => [token, { gap }])),
+);

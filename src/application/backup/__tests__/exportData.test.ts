@@ -38,7 +38,9 @@ it('exports a CSV file that the importer reads back', async () => {
 
   const { workouts } = await importCsv(openTestApplication(), csv);
 
-  expect(workouts).toMatchObject([{ endedAt: NOW, exercises: [{ exerciseId: 'barbell-bench-press', sets }] }]);
+  expect(workouts).toMatchObject([
+    { endedAt: NOW, exercises: [{ exerciseId: 'barbell-bench-press', sets }] },
+  ]);
 });
 
 it.each([
@@ -46,9 +48,12 @@ it.each([
   [30, null, true],
   [30, NOW - 31 * DAY_MS, true],
   [30, NOW - 29 * DAY_MS, false],
-])('with a workout %d days old and the last export at %s, reminds: %s', (daysAgo, lastExportTime, expected) => {
-  const workout = createWorkoutFixture({ plank: [{}] }, { startedAt: NOW - daysAgo * DAY_MS });
-  const history = openWithWorkout(workout).stores.history.getValue();
+])(
+  'with a workout %d days old and the last export at %s, reminds: %s',
+  (daysAgo, lastExportTime, expected) => {
+    const workout = createWorkoutFixture({ plank: [{}] }, { startedAt: NOW - daysAgo * DAY_MS });
+    const history = openWithWorkout(workout).stores.history.getValue();
 
-  expect(isExportOverdue(history, lastExportTime, '2027-01-13')).toBe(expected);
-});
+    expect(isExportOverdue(history, lastExportTime, '2027-01-13')).toBe(expected);
+  },
+);

@@ -52,7 +52,9 @@ describe.each(['strong-comma.csv', 'hevy-kg.csv', 'fitnotes-lbs.csv'])('%s', sam
   const text = readSample(sampleName);
   const [headers, ...rows] = Papa.parse(text, { skipEmptyLines: true }).data;
   const saveAs = (table, delimiter = ',') => Papa.unparse(table, { delimiter });
-  const withDecimalCommas = rows.map(row => row.map(cell => cell.replace(/^(\d+)\.(\d+)$/, '$1,$2')));
+  const withDecimalCommas = rows.map(row =>
+    row.map(cell => cell.replace(/^(\d+)\.(\d+)$/, '$1,$2')),
+  );
 
   it.each([
     ['a byte order mark', `\uFEFF${text}`],
@@ -79,9 +81,18 @@ describe.each(['strong-comma.csv', 'hevy-kg.csv', 'fitnotes-lbs.csv'])('%s', sam
 });
 
 it.each([
-  ['French', "Date,Nom de l'entraînement,Durée,Nom de l'exercice,Ordre de la série,Poids,Réps\n2026-02-03 18:05:00,Push,31min,Bench Press,1,100,5"],
-  ['2017', 'Date,Workout Name,Exercise Name,Set Order,kg,Reps,km,Seconds,Notes\n2017-02-03 18:05:00,Push,Bench Press,0,100,5,0,0,'],
-  ['FitNotes unit column', 'Date,Exercise,Category,Weight,Weight Unit,Reps\n2026-02-03,Bench Press,Chest,100,kgs,5'],
+  [
+    'French',
+    "Date,Nom de l'entraînement,Durée,Nom de l'exercice,Ordre de la série,Poids,Réps\n2026-02-03 18:05:00,Push,31min,Bench Press,1,100,5",
+  ],
+  [
+    '2017',
+    'Date,Workout Name,Exercise Name,Set Order,kg,Reps,km,Seconds,Notes\n2017-02-03 18:05:00,Push,Bench Press,0,100,5,0,0,',
+  ],
+  [
+    'FitNotes unit column',
+    'Date,Exercise,Category,Weight,Weight Unit,Reps\n2026-02-03,Bench Press,Chest,100,kgs,5',
+  ],
 ])('reads the %s layout', async (_description, text) => {
   expect(await inspectCsv(text)).toMatchObject({ matchedSetCount: 1, totalVolumeKg: 500 });
 });
@@ -98,7 +109,10 @@ it.each([
   ['soon,Push,Plank,1,0,1,', 'Line 3: “soon” isn’t a date. Save dates as year-month-day.'],
   ['2026-02-03,Push,,1,0,1,', 'Line 3: the exercise name is missing.'],
   ['2026-02-03,Push,Plank,1,8x,1,', 'Line 3: “8x” under Weight isn’t a number.'],
-  ['2026-02-03,Push,Plank,1,82,5,5,Note', 'Line 3: the row has more or fewer cells than the header.'],
+  [
+    '2026-02-03,Push,Plank,1,82,5,5,Note',
+    'Line 3: the row has more or fewer cells than the header.',
+  ],
   ['2026-02-03,Push,Plank,1,100,1', 'Line 3: the row has more or fewer cells than the header.'],
 ])('lists the unreadable row %s with its line and cause', async (row, expectedMessage) => {
   const preview = await previewCsv(`${HEADER}\n2026-02-03,Push,Plank,1,0,1,\n${row}`);
@@ -115,7 +129,11 @@ it.each([
   ['a workbook', 'PK\u0003\u0004', 'This is a spreadsheet'],
   ['Windows-1252 text', `${HEADER}\n2026-02-03,\uFFFDbung,Plank,1,0,1,`, 'isn’t UTF-8 text'],
   ['a backup', '{"app":"sinew"}', 'This is a Sinew backup.'],
-  ['an unclosed quote', `${HEADER}\n2026-02-03,"A,B,1,0,1,\n2026-02-04,A,B,1,0,1,`, 'Line 2 has a quotation mark'],
+  [
+    'an unclosed quote',
+    `${HEADER}\n2026-02-03,"A,B,1,0,1,\n2026-02-04,A,B,1,0,1,`,
+    'Line 2 has a quotation mark',
+  ],
   ['ambiguous dates', `${HEADER}\n03/02/2026,Push,Plank,1,0,1,`, 'The date “03/02/2026” on line 2'],
 ])('refuses %s and names the cause', async (_description, text, expectedMessage) => {
   expect(await findRefusalMessage(previewCsv(text))).toContain(expectedMessage);

@@ -48,7 +48,10 @@ describe('sets', () => {
   it('keeps the rest time and note of Strong’s annotation rows on the exercise', async () => {
     const { workouts } = await importCsv(openTestApplication(), readSample('strong-comma.csv'));
 
-    expect(workouts[0].exercises[0]).toMatchObject({ restSec: 120, note: 'Pause on chest\nGrip at rings' });
+    expect(workouts[0].exercises[0]).toMatchObject({
+      restSec: 120,
+      note: 'Pause on chest\nGrip at rings',
+    });
   });
 
   it('treats Hevy’s superset 0 as a group', async () => {
@@ -70,7 +73,9 @@ describe('exercises', () => {
   });
 
   it('applies a confirmed match', async () => {
-    const confirmedMatches = new Map([['Slow Barbell Bench Press', getExercise('barbell-bench-press')]]);
+    const confirmedMatches = new Map([
+      ['Slow Barbell Bench Press', getExercise('barbell-bench-press')],
+    ]);
 
     const { workouts } = await importRows([slowBenchRow], { confirmedMatches });
 
@@ -78,7 +83,11 @@ describe('exercises', () => {
   });
 
   it('lists unknown exercises with the most sets first, merging spellings', async () => {
-    const { preview } = await importRows(['Tire flip,1,9,5,0,0,', 'Log toss,1,9,5,0,0,', 'log tosses,1,9,5,0,0,']);
+    const { preview } = await importRows([
+      'Tire flip,1,9,5,0,0,',
+      'Log toss,1,9,5,0,0,',
+      'log tosses,1,9,5,0,0,',
+    ]);
 
     expect(preview.unknownExercises).toMatchObject([{ setCount: 2 }, { name: 'Tire flip' }]);
   });
@@ -98,14 +107,17 @@ describe('a second import', () => {
     ['the file with its seconds dropped', '2026-02-03 18:05', 1],
     ['an export made in another time zone', '2026-02-04 02:05:30', 1],
     ['the same workout a day later', '2026-02-04 18:05:30', 2],
-  ])('of %s, which starts at %s, leaves %d in the Log', async (_description, start, expectedCount) => {
-    const application = openTestApplication();
-    await importCsv(application, createCsv(rows, '2026-02-03 18:05:30'));
+  ])(
+    'of %s, which starts at %s, leaves %d in the Log',
+    async (_description, start, expectedCount) => {
+      const application = openTestApplication();
+      await importCsv(application, createCsv(rows, '2026-02-03 18:05:30'));
 
-    const { workouts } = await importCsv(application, createCsv(rows, start));
+      const { workouts } = await importCsv(application, createCsv(rows, start));
 
-    expect(workouts).toHaveLength(expectedCount);
-  });
+      expect(workouts).toHaveLength(expectedCount);
+    },
+  );
 });
 
 it('undoes an import and its custom exercises, and leaves an earlier import', async () => {
