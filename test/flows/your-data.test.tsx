@@ -25,12 +25,18 @@ async function chooseFile(services, rowName, text) {
   await openTab('Me');
   await pressButton(rowName);
   await pressButton('Choose a file');
+  await advanceTime(100);
 }
 
 async function previewCsv(text) {
   const services = await renderApp();
   await chooseFile(services, /^Import workouts/, text);
   return services;
+}
+
+async function runImport(buttonName) {
+  await pressButton(buttonName);
+  await advanceTime(100);
 }
 
 async function deleteAllData() {
@@ -53,7 +59,7 @@ describe('import', () => {
   it('goes from a preview and a report to the Log', async () => {
     await previewCsv(readSample('hevy-kg.csv'));
 
-    await pressButton('Import 3 workouts');
+    await runImport('Import 3 workouts');
     await pressButton('Open the Log');
 
     expect(await screen.findByText('Push, heavy')).toBeOnTheScreen();
@@ -74,7 +80,7 @@ describe('import', () => {
     );
 
     await pressButton('Match Slow Barbell Bench Press to Bench press');
-    await pressButton('Import 1 workout');
+    await runImport('Import 1 workout');
     await screen.findByText('Imported from FitNotes');
 
     expect(readStores(services).history.getValue().listLoggedExerciseIds()).toEqual([
@@ -84,7 +90,7 @@ describe('import', () => {
 
   it('is undone from its report', async () => {
     const services = await previewCsv(readSample('hevy-kg.csv'));
-    await pressButton('Import 3 workouts');
+    await runImport('Import 3 workouts');
 
     await pressButton('Undo');
     await pressButton('Undo import');
@@ -97,7 +103,7 @@ describe('import', () => {
     await screen.findByText('From Hevy');
     services.keyValueStore.failWritesAfter(0);
 
-    await pressButton('Import 3 workouts');
+    await runImport('Import 3 workouts');
 
     expect(await screen.findByText(/nothing was added/)).toBeOnTheScreen();
   });
