@@ -19,7 +19,7 @@ test('a workout in progress', async ({ page }) => {
   await pressButton(page, 'Resume');
   await captureScreen(page, 'runner', 'resting', { narrow: true });
 
-  await page.getByLabel('Bench press set 3 weight').fill('112.5');
+  await page.getByLabel('Bench press set 2 weight').fill('112.5');
   await pressButton(page, 'Log set');
   await page.getByLabel('Bench press set 4 weight').fill('9000');
   await captureScreen(page, 'runner', 'record-and-invalid');
@@ -48,6 +48,10 @@ test('menus and tools', async ({ page }) => {
   await page.getByLabel('Target weight').fill('143');
   await captureScreen(page, 'runner', 'plates', { narrow: true });
   await pressButton(page, 'Use 142.5 kg');
+  await chooseExerciseAction(page, 'Bench press', 'Add warm-up sets');
+  await pressButton(page, 'Log set');
+  await pressButton(page, 'Log set');
+  await captureScreen(page, 'runner', 'many-sets');
   await pressButton(page, 'Workout options');
   await pressButton(page, 'Rest alerts');
   await captureScreen(page, 'runner', 'rest-alerts');

@@ -15,7 +15,6 @@ import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/layout/Row';
 import { ActionSheet, type SheetAction } from '@/ui/overlays/ActionSheet';
-import { spacing } from '@/ui/theme/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { ExerciseHeading } from './ExerciseHeading';
 import { ExerciseNote } from './ExerciseNote';
@@ -64,7 +63,7 @@ export function ExerciseCard({
   ];
 
   return (
-    <Card padding="sm" gap="sm" style={styles.card}>
+    <Card padding="sm" gap="sm">
       <Row gap="none">
         <Touchable
           feedback="opacity"
@@ -121,6 +120,5 @@ export function ExerciseCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: spacing.xxs },
   heading: { flex: 1 },
 });

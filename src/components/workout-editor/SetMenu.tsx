@@ -1,14 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { getSetType, SET_TYPES, toSetTypeFields } from '@/domain/setTypes';
 import type { SetEntry } from '@/domain/workout';
 import { updateSet } from '@/domain/workoutEditing';
-import { Dialog } from '@/ui/overlays/Dialog';
+import { Chip } from '@/ui/Chip';
 import { TextField } from '@/ui/inputs/TextField';
-import { ChipGroup } from './ChipGroup';
+import { Stack } from '@/ui/layout/Stack';
+import { Dialog } from '@/ui/overlays/Dialog';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme/tokens';
 import { useWorkoutEditor } from './workoutEditor';
 
-const RPE_OPTIONS = [6, 7, 7.5, 8, 8.5, 9, 9.5, 10];
+const RPE_OPTIONS = [null, 6, 7, 7.5, 8, 8.5, 9, 9.5, 10];
 
 type SetMenuProps = { set: SetEntry; setName: string; onRemove: () => void; onClose: () => void };
 
@@ -28,26 +33,41 @@ export function SetMenu({ set, setName, onRemove, onClose }: SetMenuProps): Reac
         { label: t('common.done'), onPress: onClose },
       ]}
     >
-      <ChipGroup
-        label={t('workoutEditor.setTypeLabel')}
-        hint={t(`workoutEditor.setTypeDescription.${getSetType(set)}`)}
-        options={SET_TYPES.map(type => ({
-          value: type,
-          label: t(`workoutEditor.setType.${type}`),
-        }))}
-        value={getSetType(set)}
-        onChange={type => changeSet(toSetTypeFields(type))}
-      />
-      <ChipGroup
-        label={t('workoutEditor.effort')}
-        hint={t('workoutEditor.effortHint')}
-        options={[
-          { value: null, label: t('workoutEditor.effortNone') },
-          ...RPE_OPTIONS.map(rpe => ({ value: rpe, label: String(rpe) })),
-        ]}
-        value={set.rpe}
-        onChange={rpe => changeSet({ rpe })}
-      />
+      <Stack gap="xs">
+        <SegmentedControl
+          label={t('workoutEditor.setTypeLabel')}
+          variant="inverse"
+          options={SET_TYPES.map(type => ({
+            value: type,
+            label: t(`workoutEditor.setTypeChoice.${type}`),
+          }))}
+          value={getSetType(set)}
+          onChange={type => changeSet(toSetTypeFields(type))}
+        />
+        <Text variant="caption" color="textSecondary">
+          {t(`workoutEditor.setTypeDescription.${getSetType(set)}`)}
+        </Text>
+      </Stack>
+      <Stack gap="xxs">
+        <Text variant="captionStrong" color="textSecondary">
+          {t('workoutEditor.effort')}
+        </Text>
+        <View role="radiogroup" aria-label={t('workoutEditor.effort')} style={styles.chips}>
+          {RPE_OPTIONS.map(rpe => (
+            <Chip
+              key={String(rpe)}
+              role="radio"
+              variant="subtle"
+              label={rpe === null ? t('workoutEditor.effortNone') : String(rpe)}
+              selected={rpe === set.rpe}
+              onPress={() => changeSet({ rpe })}
+            />
+          ))}
+        </View>
+        <Text variant="caption" color="textSecondary">
+          {t('workoutEditor.effortHint')}
+        </Text>
+      </Stack>
       <TextField
         label={t('workoutEditor.note')}
         defaultValue={set.note}
@@ -56,3 +76,7 @@ export function SetMenu({ set, setName, onRemove, onClose }: SetMenuProps): Reac
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+});

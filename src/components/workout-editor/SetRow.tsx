@@ -21,10 +21,13 @@ import { SetMenu } from './SetMenu';
 import { SetNumberButton } from './SetNumberButton';
 import { SetTick, type SetStatus } from './SetTick';
 import { useRemoveSet } from './useRemoveSet';
+import { useRevealWhenCurrent } from './useRevealWhenCurrent';
 import { useSetField } from './useSetField';
 import { useEditorSelector, useWorkoutEditor } from './workoutEditor';
 
 const INPUT_VARIANTS = { done: 'plain', current: 'filled', upcoming: 'outlined' } as const;
+/** A longer weight, such as 102.25, takes smaller type to fit its column. */
+const LONG_WEIGHT_LENGTH = 5;
 
 type SetRowProps = { setId: string; exercise: Exercise; previousSets: readonly SetEntry[] };
 
@@ -96,6 +99,7 @@ function SetRowView(props: SetRowViewProps): ReactElement {
   const { unit, countField, weight, count } = useSetFields(props);
   const setName = t(`workoutEditor.setName.${series}`, { exercise: exercise.name, number });
   const removeSet = useRemoveSet(set.id, setName);
+  const rowRef = useRevealWhenCurrent(isCurrent);
   const status = live ? getSetStatus(set, isCurrent) : 'done';
   const error = weight.error ?? count.error;
   const inputProps = {
@@ -105,7 +109,7 @@ function SetRowView(props: SetRowViewProps): ReactElement {
   } as const;
 
   return (
-    <View>
+    <View ref={rowRef} collapsable={false}>
       <Row gap="xs" style={[setColumns.row, styles.row, styles[status]]}>
         <SetNumberButton
           setName={setName}
@@ -121,6 +125,9 @@ function SetRowView(props: SetRowViewProps): ReactElement {
           label={t(`workoutEditor.weightField.${exercise.measurement}`, { set: setName })}
           keypad="decimal"
           placeholder="–"
+          textVariant={
+            weight.inputProps.value.length > LONG_WEIGHT_LENGTH ? 'captionStrong' : 'headline'
+          }
           style={setColumns.weight}
           {...inputProps}
           {...weight.inputProps}

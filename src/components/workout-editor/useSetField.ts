@@ -92,7 +92,7 @@ export function useSetField(options: SetFieldOptions): SetFieldState {
 
   function handleBlur(): void {
     const text = editor.form.getValues(name) ?? null;
-    if (text === '' || (text !== null && validateText(text) === undefined)) {
+    if (text !== null && (text === storedText || validateText(text) === undefined)) {
       onChange(null);
     }
   }

@@ -8,13 +8,13 @@ import { countWorkoutProgress } from '@/domain/setSequence';
 import type { ActiveWorkout, RestTimer } from '@/domain/workout';
 import { useFocusedStoreValue, useStoreValue } from '@/hooks/useStoreValue';
 import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
-import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Stack } from '@/ui/layout/Stack';
 import { ProgressRing } from '@/ui/ProgressRing';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { radius, size, spacing } from '@/ui/theme/tokens';
+import { Touchable } from '@/ui/Touchable';
 import { formatCurrentSet } from './formatRunner';
 import { ElapsedTime } from './timers/ElapsedTime';
 import { useCountdown } from './timers/useCountdown';
@@ -53,9 +53,8 @@ export function WorkoutBar(): ReactElement | null {
     formatCurrentSet(workout, getExercise) ??
     (setCount > 0 ? t('runner.bar.allDone') : workout.name);
   return (
-    <Card
-      variant="inverse"
-      padding="none"
+    <Touchable
+      feedback="opacity"
       aria-label={t('runner.bar.open')}
       accessibilityHint={caption}
       onPress={openRunner}
@@ -76,7 +75,7 @@ export function WorkoutBar(): ReactElement | null {
       <View style={styles.chevron}>
         <Icon icon={ChevronUp} color="textOnAccent" />
       </View>
-    </Card>
+    </Touchable>
   );
 }
 
@@ -92,6 +91,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.md,
     paddingRight: 10,
     borderRadius: radius.pill,
+    backgroundColor: colors.surfaceInverse,
   },
   chevron: {
     width: size.iconButton,

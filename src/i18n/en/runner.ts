@@ -11,7 +11,7 @@ export const runner = {
   emptyTitle: 'What are you training?',
   emptyMessage: 'Add your first exercise. Its sets start from what you did last time.',
   saveErrorTitle: 'Not saved',
-  saveErrorMessage: 'Your sets are still here. Keep Sinew open and free up some storage.',
+  saveErrorMessage: 'Free up storage. Your sets are still here.',
   card: {
     open: 'Open {{exercise}}',
     rest: 'Rest {{time}}',
@@ -61,19 +61,20 @@ export const runner = {
   progression: {
     loaded: {
       addLoad: '{{max}} reps on every set last time: add {{change}}',
-      addRep: 'Same weight as last time: add a rep',
+      addRep: 'One more rep than last time',
       repeat: 'Under {{min}} reps last time: same weight',
       deload: 'Stalled 3 times: take off {{change}}',
     },
     assisted: {
       addLoad: '{{max}} reps on every set last time: {{change}} less assistance',
-      addRep: 'Same assistance as last time: add a rep',
+      addRep: 'One more rep than last time',
       repeat: 'Under {{min}} reps last time: same assistance',
       deload: 'Stalled 3 times: {{change}} more assistance',
     },
     apply: 'Apply',
     applyLabel: 'Apply suggestion',
-    undoLabel: 'Undo suggestion',
+    revert: 'Revert',
+    revertLabel: 'Revert suggestion',
   },
   settings: {
     open: 'Rest, unit and pinned note',

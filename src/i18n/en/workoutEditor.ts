@@ -33,7 +33,8 @@ export const workoutEditor = {
   remove: 'Remove {{name}}',
   removed: '{{name}} removed',
   setTypeLabel: 'Set type',
-  setType: { working: 'Working', warmup: 'Warm-up', drop: 'Drop set', failure: 'To failure' },
+  setType: { warmup: 'Warm-up', drop: 'Drop set', failure: 'To failure' },
+  setTypeChoice: { working: 'Working', warmup: 'Warm-up', drop: 'Drop', failure: 'Failure' },
   setTypeLetter: { warmup: 'W', drop: 'D', failure: 'F' },
   setTypeDescription: {
     working: 'Counts towards volume and records',

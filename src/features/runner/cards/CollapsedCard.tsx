@@ -57,15 +57,18 @@ export function CollapsedCard({ outline }: CollapsedCardProps): ReactElement {
           {recordMessage ? <RecordNotice message={recordMessage} /> : null}
         </ExerciseHeading>
       </View>
-      <Icon
-        icon={isDone ? CircleCheck : ChevronDown}
-        color={isDone ? 'textPrimary' : 'textSecondary'}
-      />
+      <View style={styles.icon}>
+        <Icon
+          icon={isDone ? CircleCheck : ChevronDown}
+          color={isDone ? 'textPrimary' : 'textSecondary'}
+        />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.xl },
+  card: { flexDirection: 'row', alignItems: 'center' },
   heading: { flex: 1 },
+  icon: { paddingHorizontal: spacing.md },
 });

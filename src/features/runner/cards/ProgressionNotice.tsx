@@ -8,6 +8,7 @@ import { ExerciseNote } from '@/components/workout-editor/ExerciseNote';
 import type { ExerciseOutline } from '@/components/workout-editor/useExerciseOutline';
 import { useEditorSelector, useWorkoutEditor } from '@/components/workout-editor/workoutEditor';
 import { applyTargets, areTargetsApplied } from '@/domain/progression';
+import { isRegularSet } from '@/domain/setTypes';
 import { findWorkoutExercise, updateSets } from '@/domain/workoutEditing';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
@@ -32,6 +33,9 @@ export function ProgressionNotice({ outline }: ProgressionNoticeProps): ReactEle
   const isApplied = useEditorSelector(editor, content =>
     areTargetsApplied(findWorkoutExercise(content, id)?.sets ?? [], progression?.targets ?? []),
   );
+  const hasOpenSets = useEditorSelector(editor, content =>
+    findWorkoutExercise(content, id)?.sets.some(set => isRegularSet(set) && !set.done),
+  );
   if (!progression || !repRange) {
     return null;
   }
@@ -46,12 +50,13 @@ export function ProgressionNotice({ outline }: ProgressionNoticeProps): ReactEle
       })}
       action={
         <Button
-          label={t(isApplied ? 'common.undo' : 'runner.progression.apply')}
+          label={t(isApplied ? 'runner.progression.revert' : 'runner.progression.apply')}
           aria-label={t(
-            isApplied ? 'runner.progression.undoLabel' : 'runner.progression.applyLabel',
+            isApplied ? 'runner.progression.revertLabel' : 'runner.progression.applyLabel',
           )}
           variant="text"
           size="small"
+          disabled={!hasOpenSets}
           onPress={() =>
             editor.updateContent(content =>
               updateSets(content, id, sets => applyTargets(sets, isApplied ? previous : targets)),

@@ -7,7 +7,7 @@ import { useActiveWorkout } from '@/features/runner/useActiveWorkout';
 import { CollapsedCard } from './CollapsedCard';
 import { ExpandedCard } from './ExpandedCard';
 
-/** Scrolls the list so that the card at `offsetY` is at its top. */
+/** Scrolls the list to the card at `offsetY`. */
 export const RevealCardContext = createContext<(offsetY: number) => void>(() => undefined);
 
 /** Expanded while it is current or selected, and scrolled into view when it takes the lead. */

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { adjustRest, cancelHold, completeHold, skipRest } from '@/domain/activeWorkout';
 import type { Timestamp } from '@/domain/calendar';
 import type { ActiveWorkout, RestTimer } from '@/domain/workout';
@@ -8,10 +8,10 @@ import { useCountdown } from '@/features/runner/timers/useCountdown';
 import { useActiveWorkout } from '@/features/runner/useActiveWorkout';
 import { useApplication } from '@/hooks/useApplication';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { Row } from '@/ui/layout/Row';
 import { ProgressRing } from '@/ui/ProgressRing';
 import { Text } from '@/ui/Text';
+import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { radius, size, spacing } from '@/ui/theme/tokens';
 
 const REST_STEP_SEC = 15;
@@ -25,15 +25,16 @@ type TimerAction = {
 type CountdownReadoutProps = { timer: RestTimer; label: string };
 
 function CountdownReadout({ timer, label }: CountdownReadoutProps): ReactElement {
+  const styles = useStyles();
   const { text, remainingFraction } = useCountdown(timer);
   return (
     <Row accessible role="timer" aria-label={`${label} ${text}`} flex={1}>
       <ProgressRing progress={remainingFraction} size={30} />
-      <Row wrap align="baseline" gap="xs" flex={1} style={styles.readout}>
-        <Text variant="title" color="textInverse" tabular numberOfLines={1} adjustsFontSizeToFit>
+      <Row align="baseline" gap="xs" flex={1}>
+        <Text variant="title" color="textInverse" tabular style={styles.time}>
           {text}
         </Text>
-        <Text variant="caption" color="textInverseSecondary">
+        <Text variant="caption" color="textInverseSecondary" numberOfLines={1}>
           {label}
         </Text>
       </Row>
@@ -44,6 +45,7 @@ function CountdownReadout({ timer, label }: CountdownReadoutProps): ReactElement
 /** The countdown of the rest or of a timed set, with its controls. */
 export const TimerPill = memo(function TimerPill(): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { services, stores } = useApplication();
   const holdTimer = useActiveWorkout(workout => workout.holdTimer);
   const restTimer = useActiveWorkout(workout => workout.restTimer);
@@ -79,7 +81,7 @@ export const TimerPill = memo(function TimerPill(): ReactElement | null {
   ];
 
   return (
-    <Card variant="inverse" padding="none" style={styles.pill}>
+    <View style={styles.pill}>
       <CountdownReadout
         timer={timer}
         label={t(holdTimer ? 'runner.timer.hold' : 'runner.timer.rest')}
@@ -100,11 +102,11 @@ export const TimerPill = memo(function TimerPill(): ReactElement | null {
           }}
         />
       ))}
-    </Card>
+    </View>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   pill: {
     minHeight: size.restTimer,
     flexDirection: 'row',
@@ -113,7 +115,8 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: 6,
     borderRadius: radius.pill,
+    backgroundColor: colors.surfaceInverse,
   },
-  readout: { rowGap: 0 },
+  time: { flexShrink: 0 },
   button: { minWidth: size.minTouchTarget, paddingHorizontal: 10 },
-});
+}));
