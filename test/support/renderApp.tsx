@@ -35,8 +35,10 @@ export async function renderApp(setUp?: Scenario, overrides: Partial<FakeService
 /** Kills the app, and launches it again on the same store after `closedDurationMs`. */
 export async function restartApp(services: FakeServices, closedDurationMs = 0) {
   screen.unmount();
+  // clearAllTimers also resets the fake clock, so the time is read first.
+  const launchTime = Date.now() + closedDurationMs;
   jest.clearAllTimers();
-  jest.setSystemTime(Date.now() + closedDurationMs);
+  jest.setSystemTime(launchTime);
   await mountApp(services);
 }
 
