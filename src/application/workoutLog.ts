@@ -5,7 +5,7 @@ import type { ExerciseLookup } from '@/domain/exercise';
 import type { FinishedWorkout } from '@/domain/workout';
 import { computeWorkoutTotals, type WorkoutTotals } from '@/domain/workoutTotals';
 
-export const LOG_PAGE_SIZE = 30;
+const LOG_PAGE_SIZE = 30;
 
 type LogSources = { history: WorkoutHistory; getExercise: ExerciseLookup };
 

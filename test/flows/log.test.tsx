@@ -155,7 +155,7 @@ describe('detail', () => {
 
     await pressButton('Workout options');
     await pressButton('Save as routine');
-    await pressButton('Save routine');
+    await pressButton('Save');
 
     expect(readStores(services).routines.getValue()).toMatchObject([
       { name: 'Push', exercises: [{ exerciseId: BENCH, setCount: 1 }] },
