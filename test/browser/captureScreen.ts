@@ -5,6 +5,8 @@ const SETTLING_TIME_MS = 350;
 
 async function saveScreenshot(page: Page, name: string, colorScheme: 'light' | 'dark') {
   await page.emulateMedia({ colorScheme });
+  // The browser reports a media change with its next frame, which a busy machine delays.
+  await page.evaluate('new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve)))');
   await page.waitForTimeout(SETTLING_TIME_MS);
   await page.screenshot({ path: `.artifacts/screenshots/${name}--${colorScheme}.png` });
 }
