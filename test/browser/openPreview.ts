@@ -12,6 +12,17 @@ export async function setSafeAreaInsets(page: Page, insets: { top: number; botto
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
 
+/**
+ * react-native-web subscribes to the colour scheme again on each render, so a component that
+ * renders while a change is being dispatched loses its listener before the call and keeps its theme.
+ */
+function deferMediaListenerRemoval() {
+  const { removeListener } = MediaQueryList.prototype;
+  MediaQueryList.prototype.removeListener = function (listener) {
+    setTimeout(() => removeListener.call(this, listener));
+  };
+}
+
 /** Opens the exported preview from disk, with the scenarios of dev/scenarios that are named. */
 export async function openPreview(page: Page, scenarios: readonly string[] = []) {
   await page.route(`${PREVIEW_ORIGIN}/**`, route => {
@@ -19,6 +30,7 @@ export async function openPreview(page: Page, scenarios: readonly string[] = [])
     const file = pathname === '/' ? 'index.html' : decodeURIComponent(pathname);
     return route.fulfill({ path: path.join(PREVIEW_DIRECTORY, file) });
   });
+  await page.addInitScript(deferMediaListenerRemoval);
   await page.clock.setSystemTime(PREVIEW_TIME);
   await setSafeAreaInsets(page, { top: 47, bottom: 34 });
   await page.goto(`${PREVIEW_ORIGIN}/?scenario=${scenarios.join(',')}`);
