@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { createPastWorkoutFixture, repeatSet } from '@test/fixtures/workouts';
 import {
   advanceTime,
@@ -41,8 +43,6 @@ async function chooseUnit(unit: string) {
   await user.press(screen.getByRole('radio', { name: unit }));
   await pressButton('Done');
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 describe('logging', () => {
   it('logs the first set of a fresh install in 5 taps plus typing its weight', async () => {
@@ -196,6 +196,31 @@ describe('number fields', () => {
 
     expect(screen.getByLabelText(`${SET_1} weight`)).toHaveDisplayValue('180');
     expect(screen.getByLabelText(`${SET_3} weight`)).toHaveDisplayValue('180');
+  });
+});
+
+describe('with the keyboard open', () => {
+  const setKeyboardVisible = (isVisible: boolean) =>
+    jest.mocked(useKeyboardState).mockImplementation(select => select({ isVisible, height: 0 }));
+
+  beforeEach(() => setKeyboardVisible(true));
+  afterEach(() => setKeyboardVisible(false));
+
+  it('moves to the next field with Next', async () => {
+    await openBench();
+
+    await pressButton('Next');
+
+    expect(KeyboardController.setFocusTo).toHaveBeenCalledWith('next');
+  });
+
+  it('closes the keyboard with Done', async () => {
+    await openBench();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton('Done');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 });
 
