@@ -55,6 +55,8 @@ const config: ExpoConfig = {
         dark: { image: `${IDENTITY_DIRECTORY}/splash-dark.png`, backgroundColor: '#121110' },
       },
     ],
+    // The app is in English only. Android would mirror it, and the Map's callouts, in an RTL locale.
+    ['expo-localization', { supportsRTL: false }],
     './plugins/withoutPushEntitlement',
     [
       'expo-notifications',

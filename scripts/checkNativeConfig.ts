@@ -68,6 +68,7 @@ async function checkProjects(directory: string): Promise<void> {
     readText('android/app/src/main/java/app/sinew/mobile/MainActivity.kt'),
     /sinew:\/\/privacy/,
   );
+  assert.match(readText('android/app/src/main/res/values/strings.xml'), /supportsRTL.*>false</);
   assert.doesNotMatch(readText('ios/Sinew/Sinew.entitlements'), /aps-environment/);
 }
 
