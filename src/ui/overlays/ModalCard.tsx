@@ -1,11 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack } from '@/ui/layout/Stack';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { radius, spacing } from '@/ui/theme/tokens';
+import { CardScrollView } from './CardScrollView';
+import { ToastOutlet } from './ToastOutlet';
 
 export type OverlayProps = {
   visible: boolean;
@@ -34,6 +36,8 @@ export function ModalCard({
 }: ModalCardProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The card fills the window even when its screen is an iOS sheet, which has no top inset.
+  const topInset = Math.max(insets.top, initialWindowMetrics?.insets.top ?? 0);
   const [pending, setPending] = useState<{ action: () => void }>();
 
   // iOS cannot present or dismiss a view controller while this one is being dismissed.
@@ -46,6 +50,12 @@ export function ModalCard({
   function handleDismiss() {
     setPending(undefined);
     pending?.action();
+  }
+
+  // A tap outside a field is meant to hide the keyboard, and must not drop the typed text.
+  function handleScrimPress() {
+    if (KeyboardController.isVisible()) void KeyboardController.dismiss();
+    else onClose();
   }
 
   return (
@@ -63,7 +73,7 @@ export function ModalCard({
         accessible={false}
         tabIndex={-1}
         testID="scrim"
-        onPress={onClose}
+        onPress={handleScrimPress}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
       <KeyboardAvoidingView
@@ -78,14 +88,10 @@ export function ModalCard({
           onAccessibilityEscape={onClose}
           style={[
             styles.card,
-            { marginTop: insets.top + spacing.md, marginBottom: insets.bottom + spacing.md },
+            { marginTop: topInset + spacing.md, marginBottom: insets.bottom + spacing.md },
           ]}
         >
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
+          <CardScrollView contentStyle={styles.body}>
             <Stack gap="xs">
               <Text role="heading" variant="title">
                 {title}
@@ -93,10 +99,11 @@ export function ModalCard({
               {message ? <Text color="textSecondary">{message}</Text> : null}
             </Stack>
             {renderBody?.(runAfterDismissal)}
-          </ScrollView>
+          </CardScrollView>
           <View style={styles.footer}>{renderFooter(runAfterDismissal)}</View>
         </View>
       </KeyboardAvoidingView>
+      <ToastOutlet />
     </Modal>
   );
 }

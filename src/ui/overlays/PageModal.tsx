@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
-import { ToastProvider } from './ToastProvider';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useTheme } from '@/ui/theme/useTheme';
+import { ToastOutlet } from './ToastOutlet';
 
 type PageModalProps = {
   visible: boolean;
@@ -12,17 +14,20 @@ type PageModalProps = {
 
 /** Presents a page that returns a value to its opener, and so is not a route. */
 export function PageModal({ visible, onClose, children }: PageModalProps): ReactElement {
+  const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
   return (
     <Modal
       visible={visible}
-      animationType="slide"
+      animationType={isMotionReduced ? 'fade' : 'slide'}
+      backdropColor={colors.background}
       presentationStyle="pageSheet"
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={onClose}
     >
-      {/* On Android a Modal is a separate window, which covers the root's toast. */}
-      <ToastProvider>{children}</ToastProvider>
+      {children}
+      <ToastOutlet />
     </Modal>
   );
 }

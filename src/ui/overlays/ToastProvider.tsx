@@ -1,7 +1,15 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { Toast } from './Toast';
+import { ToastOutletContext } from './ToastOutlet';
 import { ToastContext, type ToastOptions } from './useToast';
 
 const TOAST_DURATION_MS = 5000;
@@ -12,6 +20,11 @@ type ToastProviderProps = { children: ReactNode };
 export function ToastProvider({ children }: ToastProviderProps): ReactElement {
   const [toast, setToast] = useState<ToastOptions>();
   const toastApi = useMemo(() => ({ showToast: setToast }), []);
+  const [outletIds, setOutletIds] = useState<readonly string[]>([]);
+  const addOutlet = useCallback((outletId: string) => {
+    setOutletIds(ids => [...ids, outletId]);
+    return () => setOutletIds(ids => ids.filter(id => id !== outletId));
+  }, []);
 
   useEffect(() => {
     if (!toast) return;
@@ -25,18 +38,23 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
     toast?.onAction?.();
   }
 
-  const toastView = toast && <Toast {...toast} onAction={handleAction} />;
+  const content = toast && <Toast {...toast} onAction={handleAction} />;
+  // iOS presents modal screens above the root view, so the toast attaches to the window.
+  const toastView =
+    content && Platform.OS === 'ios' ? (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+        {content}
+      </FullWindowOverlay>
+    ) : (
+      content
+    );
+  const topOutletId = outletIds.at(-1);
   return (
     <ToastContext value={toastApi}>
-      {children}
-      {/* iOS presents modal screens above the root view, so the toast attaches to the window. */}
-      {toastView && Platform.OS === 'ios' ? (
-        <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-          {toastView}
-        </FullWindowOverlay>
-      ) : (
-        toastView
-      )}
+      <ToastOutletContext value={{ addOutlet, topOutletId, toastView }}>
+        {children}
+      </ToastOutletContext>
+      {topOutletId === undefined && toastView}
     </ToastContext>
   );
 }

@@ -28,35 +28,6 @@ type CustomExerciseModalProps = {
   onSave?: (exercise: Exercise) => void;
 };
 
-type SaveFooterProps = {
-  exercise: Exercise;
-  /** Why saving is disabled. */
-  hint: string | undefined;
-  onSaved: (exercise: Exercise) => void;
-};
-
-/** A component of its own, so that a failed write shows the toast of the modal's window. */
-function SaveFooter({ exercise, hint, onSaved }: SaveFooterProps): ReactElement {
-  const { t } = useTranslation();
-  const application = useApplication();
-  const save = useSave();
-
-  function saveExercise() {
-    if (save(() => saveCustomExercise(application, exercise))) onSaved(exercise);
-  }
-
-  return (
-    <>
-      {hint ? (
-        <Text variant="caption" color="textSecondary" align="center">
-          {hint}
-        </Text>
-      ) : null}
-      <Button label={t('common.save')} disabled={hint !== undefined} onPress={saveExercise} />
-    </>
-  );
-}
-
 /** The form of a custom exercise. It is visible while it is mounted. */
 export function CustomExerciseModal({
   title,
@@ -66,6 +37,7 @@ export function CustomExerciseModal({
 }: CustomExerciseModalProps): ReactElement {
   const { t } = useTranslation();
   const application = useApplication();
+  const save = useSave();
   const hasHistory = useStoreSelector('history', history =>
     history.listLoggedExerciseIds().includes(exercise.id),
   );
@@ -83,10 +55,14 @@ export function CustomExerciseModal({
   const duplicateKey = duplicate?.isArchived ? 'duplicateArchivedName' : 'duplicateName';
   const missingField = findMissingField(draft);
   const missingHint = missingField && t(`customExercise.missing.${missingField}`);
+  const hint = duplicate ? t('customExercise.duplicateHint') : missingHint;
 
-  function handleSaved(savedExercise: Exercise) {
-    onClose();
-    onSave?.(savedExercise);
+  function saveExercise() {
+    const editedExercise = applyDraft(exercise, draft);
+    if (save(() => saveCustomExercise(application, editedExercise))) {
+      onClose();
+      onSave?.(editedExercise);
+    }
   }
 
   return (
@@ -96,11 +72,14 @@ export function CustomExerciseModal({
         closeLabel={t('common.close')}
         onClose={requestClose}
         footer={
-          <SaveFooter
-            exercise={applyDraft(exercise, draft)}
-            hint={duplicate ? t('customExercise.duplicateHint') : missingHint}
-            onSaved={handleSaved}
-          />
+          <>
+            {hint ? (
+              <Text variant="caption" color="textSecondary" align="center">
+                {hint}
+              </Text>
+            ) : null}
+            <Button label={t('common.save')} disabled={hint !== undefined} onPress={saveExercise} />
+          </>
         }
       >
         <CustomExerciseFields
