@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { DamageNotice } from '@/components/DamageNotice';
 import { ResumePrompt } from '@/features/runner/ResumePrompt';
 import { WorkoutBar } from '@/features/runner/WorkoutBar';
 import { LogScreen } from '@/screens/log/LogScreen';
@@ -15,6 +16,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 function renderTabBar(props: BottomTabBarProps): ReactElement {
   return (
     <>
+      <DamageNotice />
       <WorkoutBar />
       <TabBar {...props} />
       <ResumePrompt />

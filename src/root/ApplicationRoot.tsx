@@ -12,7 +12,6 @@ import type { Services } from '@/services/services';
 import { ToastProvider } from '@/ui/overlays/ToastProvider';
 import { useTheme } from '@/ui/theme/useTheme';
 import { BackgroundTasks } from './BackgroundTasks';
-import { DamageNotice } from './DamageNotice';
 
 type ApplicationRootProps = { services: Services };
 
@@ -35,7 +34,6 @@ export function ApplicationRoot({ services }: ApplicationRootProps): ReactElemen
           <RootNavigator />
         </NavigationContainer>
         <BackgroundTasks navigationRef={navigationRef} />
-        <DamageNotice />
       </ToastProvider>
     </ApplicationContext>
   );

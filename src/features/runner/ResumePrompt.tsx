@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { isWorkoutIdle } from '@/domain/activeWorkout';
 import { getLastActivityTime } from '@/domain/workout';
 import { useApplication } from '@/hooks/useApplication';
-import { useStoreSelector } from '@/hooks/useStoreValue';
 import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
 import { Dialog } from '@/ui/overlays/Dialog';
 import { DiscardDialog } from './ending/DiscardDialog';
@@ -23,12 +22,7 @@ export function ResumePrompt(): ReactElement | null {
     now: services.clock.getTime(),
   }));
   const [overlay, setOverlay] = useState<'prompt' | 'discard' | 'none'>('prompt');
-  // iOS presents one dialog at a time, and the notice of damaged data comes first.
-  const hasDamageNotice = useStoreSelector(
-    'damageReport',
-    report => report.restoredCount + report.lostCount > 0,
-  );
-  if (!workout || hasDamageNotice) {
+  if (!workout) {
     return null;
   }
   const closeOverlay = () => setOverlay('none');

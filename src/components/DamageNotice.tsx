@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSave } from '@/components/useSave';
+import { StyleSheet, View } from 'react-native';
 import { NO_DAMAGE } from '@/data/storage/damageCounts';
 import { useApplication } from '@/hooks/useApplication';
 import { useStoreValue } from '@/hooks/useStoreValue';
-import { Dialog } from '@/ui/overlays/Dialog';
+import { Banner } from '@/ui/Banner';
+import { spacing } from '@/ui/theme/tokens';
+import { useSave } from './useSave';
 
+/** Not a dialog: any read can find damage, and iOS cannot present a Modal beside an open one. */
 export function DamageNotice(): ReactElement | null {
   const { t } = useTranslation();
   const { stores } = useApplication();
@@ -20,12 +23,17 @@ export function DamageNotice(): ReactElement | null {
   }
   const dismissNotice = () => save(() => stores.damageReport.updateValue(() => NO_DAMAGE));
   return (
-    <Dialog
-      visible
-      title={t(lostCount > 0 ? 'failure.damageTitle' : 'failure.repairTitle')}
-      message={sentences.join(' ')}
-      onClose={dismissNotice}
-      buttons={[{ label: t('common.ok'), onPress: dismissNotice }]}
-    />
+    <View style={styles.notice}>
+      <Banner
+        variant={lostCount > 0 ? 'error' : 'info'}
+        title={t(lostCount > 0 ? 'failure.damageTitle' : 'failure.repairTitle')}
+        message={sentences.join(' ')}
+        action={{ label: t('common.ok'), onPress: dismissNotice }}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});
