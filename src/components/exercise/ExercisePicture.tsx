@@ -33,6 +33,8 @@ export function ExercisePicture({
       recyclingKey={exercise.id}
       // The files are in the app already, so a disk cache would only copy them.
       cachePolicy="memory"
+      // Apple's codec can blend the frames of an animation wrongly, or play them at another rate.
+      useAppleWebpCodec={kind !== 'loop'}
       accessible={label !== undefined}
       accessibilityLabel={label}
       style={{

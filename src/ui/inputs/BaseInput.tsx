@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE, typography, type TextVariant } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 
@@ -26,7 +26,9 @@ export function BaseInput({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
-      selectionColor={colors.accentMuted}
+      // iOS draws the caret and the handles in this colour, and lightens it for the highlight.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : colors.accentMuted}
+      selectionHandleColor={colors.accent}
       keyboardAppearance={scheme}
       style={[font, styles.input, { color: colors.textPrimary }, style]}
       {...props}

@@ -23,6 +23,11 @@ type DateTimeFieldProps = {
   cancelLabel: string;
 };
 
+/** Android's picker shows 24 hours unless it is told otherwise. */
+function is24HourLocale(): boolean {
+  return !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
+}
+
 /** A ListRow or a Button that opens the system's date or time picker. */
 export function DateTimeField({
   variant = 'row',
@@ -75,6 +80,7 @@ export function DateTimeField({
         isOpen && (
           <DateTimePicker
             {...pickerProps}
+            is24Hour={is24HourLocale()}
             positiveButton={{ label: confirmLabel }}
             negativeButton={{ label: cancelLabel }}
             onValueChange={(_event, date) => confirmDate(date)}
