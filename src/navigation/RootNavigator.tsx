@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { HiitClockScreen } from '@/features/hiit-clock/HiitClockScreen';
 import { WorkoutDetailScreen } from '@/screens/log/WorkoutDetailScreen';
@@ -43,10 +44,18 @@ function renderScreenLayout({ children }: { children: ReactElement }): ReactElem
 }
 
 export function RootNavigator(): ReactElement {
+  const isMotionReduced = useReducedMotion();
+  const pageAnimation = isMotionReduced ? 'fade' : 'slide_from_right';
+  const sheetAnimation = isMotionReduced ? 'fade' : 'slide_from_bottom';
   return (
     <Stack.Navigator
       screenLayout={renderScreenLayout}
-      screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
+      screenOptions={{
+        headerShown: false,
+        animation: pageAnimation,
+        // From iOS 26, a swipe anywhere goes back, which takes drags from the charts and the ruler.
+        fullScreenGestureEnabled: false,
+      }}
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
 
@@ -76,19 +85,19 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen
         name="HiitClock"
         component={HiitClockScreen}
-        options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+        options={{ animation: sheetAnimation, gestureEnabled: false }}
       />
 
       {/* Runner */}
       <Stack.Screen
         name="Runner"
         component={RunnerScreen}
-        options={{ animation: 'slide_from_bottom' }}
+        options={{ animation: sheetAnimation }}
       />
       <Stack.Screen
         name="WorkoutConflict"
         component={WorkoutConflictScreen}
-        options={{ presentation: 'modal', animation: 'slide_from_bottom' }}
+        options={{ presentation: 'modal', animation: sheetAnimation }}
       />
 
       {/* Log */}
@@ -111,7 +120,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="HealthSamples" component={HealthSamplesScreen} />
       <Stack.Screen name="VolumeTargets" component={VolumeTargetsScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
-      <Stack.Group screenOptions={{ presentation: 'modal', animation: 'slide_from_bottom' }}>
+      <Stack.Group screenOptions={{ presentation: 'modal', animation: sheetAnimation }}>
         <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
         <Stack.Screen name="InjuryEditor" component={InjuryEditorScreen} />
       </Stack.Group>
