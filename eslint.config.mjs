@@ -4,6 +4,29 @@ import typescriptEslint from 'typescript-eslint';
 
 const testFiles = ['test/**', '**/__tests__/**'];
 
+/** Node and the browser have these, so no test fails on them, but the phone's engine may not. */
+const message = 'Do not rely on this API: Hermes may lack it.';
+const missingGlobals = ['crypto', 'document', 'localStorage', 'location'];
+const missingMethods = [
+  'difference',
+  'intersection',
+  'isDisjointFrom',
+  'isSubsetOf',
+  'isSupersetOf',
+  'symmetricDifference',
+  'toReversed',
+  'toSorted',
+  'toSpliced',
+];
+const missingProperties = [
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { property: 'union', allowObjects: ['z'] },
+  ...missingMethods.map(property => ({ property })),
+];
+
 export default defineConfig(
   // tools/figure has its own dependencies and its own lint command.
   globalIgnores(['.artifacts', '.cache', '**/.expo', 'android', 'ios', 'tools/figure']),
@@ -49,6 +72,8 @@ export default defineConfig(
     ignores: [...testFiles, '**/*.d.ts'],
     rules: {
       'no-console': ['error', { allow: ['warn', 'error'] }],
+      'no-restricted-globals': ['error', ...missingGlobals.map(name => ({ name, message }))],
+      'no-restricted-properties': ['error', ...missingProperties.map(api => ({ ...api, message }))],
       'no-restricted-imports': [
         'error',
         {
@@ -71,6 +96,12 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'ExportDefaultDeclaration', message: 'Use a named export.' },
+        {
+          // An iterator helper, such as `map.values().filter()`.
+          selector:
+            'MemberExpression[property.name=/^(every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(entries|keys|values)$/]',
+          message,
+        },
       ],
     },
   },
