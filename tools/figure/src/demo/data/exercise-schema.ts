@@ -94,7 +94,7 @@ export const exerciseSchema = z
     weightStack: z
       .strictObject({ driver: z.enum(ANCHOR_NAMES), restKeyframe: keyframeIndexSchema })
       .partial(),
-    keyframes: z.array(keyframeSchema).min(2).max(8),
+    keyframes: z.array(keyframeSchema).min(2).max(10),
     overrides: z.array(keyframeSchema),
     checkExceptions: z.partialRecord(
       z.enum(CHECK_NAMES),
