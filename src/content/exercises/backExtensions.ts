@@ -40,7 +40,7 @@ export const BACK_EXTENSIONS: ExerciseDefinition[] = [
     injuryTags: ['lower-back', 'hip'],
     steps: [
       'Sit with the pad across your shoulder blades and your feet braced.',
-      "Push back until your torso is in line with the seat's angle.",
+      'Push back until you lean a little past upright.',
       'Come forward slowly.',
     ],
     cues: ['Hips stay down in the seat', 'Start light and add weight gradually'],

@@ -14,7 +14,7 @@ export const CORE_STABILITY: ExerciseDefinition[] = [
     injuryTags: ['shoulder', 'lower-back'],
     steps: [
       'Rest on your forearms with your elbows under your shoulders.',
-      'Step back until your body is straight from head to heels.',
+      'Tuck your toes and lift your knees until you are straight from head to heels.',
       'Tighten your abs and glutes and hold, breathing steadily.',
     ],
     cues: ['Drag your elbows toward your toes', 'End the set when your hips drop'],

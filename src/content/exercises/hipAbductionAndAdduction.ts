@@ -150,10 +150,7 @@ export const HIP_ABDUCTION_AND_ADDUCTION: ExerciseDefinition[] = [
       'Press that leg down to lift your hips and your bottom leg.',
       'Hold a straight line, then change sides.',
     ],
-    cues: [
-      'Begin with your knee on the bench, not your foot',
-      'Push the floor away with your elbow',
-    ],
+    cues: ['Rest your knee on the bench to make it easier', 'Push the floor away with your elbow'],
     mistakes: ['Letting the hips drift back', 'Holding on through groin pain'],
   },
   {
