@@ -29,6 +29,8 @@ export type Performance = WorkoutReference & {
   hardSetCount: number;
   volumeKg: number;
   bestValues: RecordValues;
+  /** The least assistance of a hard set. Only for an assisted exercise. */
+  assistanceKg?: number;
 };
 
 /** A performance that exceeded all earlier ones in one kind of record. */
@@ -36,6 +38,7 @@ export type RecordEvent = WorkoutReference & {
   kind: RecordKind;
   value: number;
   previousValue: number | null;
+  assistanceKg?: number;
 };
 
 const MAX_E1RM_REPS = 12;
@@ -65,15 +68,40 @@ export function exceedsRecord(value: number, recordValue: number | undefined): b
   return recordValue === undefined || value > recordValue + FLOAT_TOLERANCE;
 }
 
+/** Returns undefined for an exercise that is not assisted, and when no set is a hard set. */
+export function findLeastAssistanceKg(
+  sets: readonly SetEntry[],
+  measurement: Measurement,
+): number | undefined {
+  const hardSets = measurement === 'assisted-reps' ? sets.filter(isHardSet) : [];
+  return hardSets.length > 0 ? Math.min(...hardSets.map(set => set.weightKg)) : undefined;
+}
+
+/** More assistance is never a record. False when either assistance is undefined. */
+export function usesMoreAssistance(assistanceKg?: number, referenceKg?: number): boolean {
+  return (
+    assistanceKg !== undefined &&
+    referenceKg !== undefined &&
+    assistanceKg > referenceKg + FLOAT_TOLERANCE
+  );
+}
+
 export type BestSet = { set: SetEntry; value: number };
 
-/** Returns, for each kind of record, the earliest set with the highest value. */
+/**
+ * Returns, for each kind of record, the earliest set with the highest value. Of assisted sets, only
+ * those with the least assistance count.
+ */
 export function findBestSets(
   sets: readonly SetEntry[],
   measurement: Measurement,
 ): Partial<Record<RecordKind, BestSet>> {
   const bestSets: Partial<Record<RecordKind, BestSet>> = {};
+  const leastAssistanceKg = findLeastAssistanceKg(sets, measurement);
   for (const set of sets) {
+    if (usesMoreAssistance(set.weightKg, leastAssistanceKg)) {
+      continue;
+    }
     const values = getRecordValues(set, measurement);
     for (const kind of RECORD_KINDS) {
       const value = values[kind];
@@ -100,13 +128,18 @@ export function findRecordEvents(
     recordValues[event.kind] = event.value;
   }
   const events: RecordEvent[] = [];
-  for (const { workoutId, localDate, startedAt, bestValues } of performances) {
+  let recordAssistanceKg = earlierEvents.at(-1)?.assistanceKg;
+  for (const { workoutId, localDate, startedAt, bestValues, assistanceKg } of performances) {
+    if (usesMoreAssistance(assistanceKg, recordAssistanceKg)) {
+      continue;
+    }
     for (const kind of RECORD_KINDS) {
       const value = bestValues[kind];
       if (value !== undefined && exceedsRecord(value, recordValues[kind])) {
         const previousValue = recordValues[kind] ?? null;
-        events.push({ workoutId, localDate, startedAt, kind, value, previousValue });
+        events.push({ workoutId, localDate, startedAt, kind, value, previousValue, assistanceKg });
         recordValues[kind] = value;
+        recordAssistanceKg = assistanceKg;
       }
     }
   }

@@ -2,8 +2,10 @@ import type { Measurement } from './exercise';
 import {
   exceedsRecord,
   findBestValues,
+  findLeastAssistanceKg,
   getRecordValues,
   RECORD_KINDS,
+  usesMoreAssistance,
   type PersonalRecord,
   type RecordKind,
 } from './records';
@@ -21,6 +23,10 @@ export function findSetRecord(
   measurement: Measurement,
   records: readonly PersonalRecord[],
 ): SetRecord | undefined {
+  const leastAssistanceKg = findLeastAssistanceKg(sets, measurement);
+  if (usesMoreAssistance(set.weightKg, leastAssistanceKg)) {
+    return undefined;
+  }
   const values = getRecordValues(set, measurement);
   const earlierValues = findBestValues(sets.slice(0, sets.indexOf(set)), measurement);
   for (const kind of RECORD_KINDS) {
@@ -29,10 +35,11 @@ export function findSetRecord(
     if (value === undefined || !record) {
       continue;
     }
-    const usesMoreAssistance =
-      measurement === 'assisted-reps' && exceedsRecord(set.weightKg, record.weightKg);
     const bestValue = Math.max(record.value, earlierValues[kind] ?? 0);
-    if (!usesMoreAssistance && exceedsRecord(value, bestValue)) {
+    if (
+      !usesMoreAssistance(leastAssistanceKg, record.weightKg) &&
+      exceedsRecord(value, bestValue)
+    ) {
       return { kind, value };
     }
   }

@@ -94,6 +94,31 @@ describe('records', () => {
   });
 });
 
+describe('an assisted exercise, after 8 reps with 30 kg of assistance', () => {
+  it.each([
+    ['more reps with the same assistance', [{ weightKg: 30, reps: 9 }], 9],
+    ['more reps with less assistance', [{ weightKg: 25, reps: 9 }], 9],
+    ['more reps with more assistance', [{ weightKg: 40, reps: 12 }], 8],
+    [
+      'a last set with more assistance',
+      [
+        { weightKg: 30, reps: 9 },
+        { weightKg: 50, reps: 15 },
+      ],
+      9,
+    ],
+  ])('has, after %s (%j), a record of %d reps', (_description, sets, expectedReps) => {
+    const firstSets = [{ weightKg: 30, reps: 8 }];
+    const history = openHistory([
+      createWorkoutFixture({ 'assisted-pull-up': firstSets }, { startedAt: december.startedAt }),
+    ]);
+
+    history.saveWorkouts([createWorkoutFixture({ 'assisted-pull-up': sets })]);
+
+    expect(history.listRecords()).toMatchObject([{ kind: 'maxReps', value: expectedReps }]);
+  });
+});
+
 describe('previous sets', () => {
   it('come from the newest workout', () => {
     expect(openHistory().listPreviousSets(BENCH)).toMatchObject([{ weightKg: 95 }]);

@@ -1,7 +1,7 @@
 import { readList, writeList, type Database } from '@/data/database';
 import { getYearKey } from '@/domain/calendar';
 import type { Exercise, ExerciseLookup } from '@/domain/exercise';
-import { findBestValues, type Performance } from '@/domain/records';
+import { findBestValues, findLeastAssistanceKg, type Performance } from '@/domain/records';
 import {
   compareChronologically,
   computeVolumeKg,
@@ -27,6 +27,7 @@ function createPerformance(workout: FinishedWorkout, exercise: Exercise): Perfor
     hardSetCount: countHardSets(sets),
     volumeKg: computeVolumeKg(sets, exercise.measurement),
     bestValues: findBestValues(sets, exercise.measurement),
+    assistanceKg: findLeastAssistanceKg(sets, exercise.measurement),
   };
 }
 

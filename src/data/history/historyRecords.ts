@@ -32,7 +32,12 @@ const recordShape = { kind: z.enum(RECORD_KINDS), previousValue: z.number().null
 
 const monthEntriesSchema = z.array(z.object({ ...referenceShape, endedAt: z.number() }));
 const recordEventsSchema = z.array(
-  z.object({ ...referenceShape, ...recordShape, value: z.number() }),
+  z.object({
+    ...referenceShape,
+    ...recordShape,
+    value: z.number(),
+    assistanceKg: z.number().optional(),
+  }),
 );
 const recordMarkersSchema = z.array(z.object({ ...recordShape, exerciseId: z.string() }));
 const performancesSchema = z.array(
@@ -40,6 +45,7 @@ const performancesSchema = z.array(
     ...referenceShape,
     hardSetCount: z.number(),
     volumeKg: z.number(),
+    assistanceKg: z.number().optional(),
     bestValues: z.object({
       e1rm: z.number().optional(),
       maxWeight: z.number().optional(),
