@@ -30,6 +30,14 @@ type Values = Map<string, unknown>;
 
 const MAX_CACHED_VALUE_COUNT = 2000;
 
+function parseRecordText<Value>(
+  record: StoredRecord<Value>,
+  text: string | undefined,
+): Value | undefined {
+  const value = parseStoredValue(text, record.schema);
+  return value !== undefined && record.matchesKey?.(value) === false ? undefined : value;
+}
+
 export function createDatabase(services: StorageServices): Database {
   const store = openStorage(services);
   const cachedValues: Values = new Map();
@@ -45,17 +53,18 @@ export function createDatabase(services: StorageServices): Database {
     cachedValues.set(key, value);
   }
 
-  function loadValue<Value>({ key, schema }: StoredRecord<Value>): Value | undefined {
+  function loadValue<Value>(record: StoredRecord<Value>): Value | undefined {
+    const { key } = record;
     const text = store.getString(key);
     if (text === undefined) {
       return undefined;
     }
-    const value = parseStoredValue(text, schema);
+    const value = parseRecordText(record, text);
     if (value !== undefined) {
       return value;
     }
     const snapshotText = store.readSnapshot(key);
-    const restoredValue = parseStoredValue(snapshotText, schema);
+    const restoredValue = parseRecordText(record, snapshotText);
     store.quarantine(key, text, restoredValue === undefined ? undefined : snapshotText);
     damageListeners.forEach(listener => listener());
     return restoredValue;
@@ -119,9 +128,13 @@ export function createDatabase(services: StorageServices): Database {
 
   function clear(): void {
     const removedKeys = new Set(store.listKeys(''));
-    store.clear();
-    cachedValues.clear();
-    changeListeners.forEach(listener => listener(removedKeys));
+    try {
+      store.clear();
+    } finally {
+      // The store can fail after it has removed the keys.
+      cachedValues.clear();
+      changeListeners.forEach(listener => listener(removedKeys));
+    }
   }
 
   return {

@@ -169,3 +169,34 @@ it('writes only the changed workout and the revision to the snapshot', () => {
   const files = [...services.snapshotFiles.files];
   expect(files.filter(([name, text]) => earlierFiles.get(name) !== text)).toHaveLength(2);
 });
+
+describe('a damaged byte that leaves valid JSON', () => {
+  it('in the key of a workout does not duplicate the workout', () => {
+    const { services, entries } = openFilledApplication();
+    entries.set('workout/olx', entries.get('workout/old'));
+    entries.delete('workout/old');
+
+    expect(listWorkoutIds(openTestApplication(services))).toEqual(['new', 'old']);
+  });
+
+  it('in the id of a workout is repaired from the snapshot', () => {
+    const { services, entries } = openFilledApplication();
+    entries.set('workout/old', entries.get('workout/old').replace('"old"', '"olx"'));
+
+    const history = openTestApplication(services).stores.history.getValue();
+
+    expect(history.findWorkout('old').id).toBe('old');
+  });
+
+  it('in a date of an index does not reach a screen', () => {
+    const { services, entries } = openFilledApplication();
+    const key = 'index/performances/pull-up/2027';
+    entries.set(key, entries.get(key).replace('2027-01-13', '2027-01-1x'));
+    const history = openTestApplication(services).stores.history.getValue();
+
+    history.listPerformances('pull-up');
+    jest.runAllTimers();
+
+    expect(history.listPerformances('pull-up').at(-1).localDate).toBe('2027-01-13');
+  });
+});

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { localDateSchema } from '@/data/schemas/primitives';
 import { finishedWorkoutSchema } from '@/data/schemas/workoutSchemas';
 import { INDEX_KEY_PREFIX, WORKOUT_KEY_PREFIX } from '@/data/storageKeys';
 import type { StoredRecord } from '@/data/storedRecord';
@@ -26,8 +27,9 @@ export type ExerciseSummary = {
 /** A record that a workout set when it was performed. The workout itself holds the value. */
 export type RecordMarker = Pick<PersonalRecord, 'exerciseId' | 'kind' | 'previousValue'>;
 
-// Index values derive from validated workouts, so their schemas check types and not ranges.
-const referenceShape = { workoutId: z.string(), localDate: z.string(), startedAt: z.number() };
+// Index values derive from validated workouts, so their schemas check no ranges. They check
+// dates, because formatting a damaged one throws.
+const referenceShape = { workoutId: z.string(), localDate: localDateSchema, startedAt: z.number() };
 const recordShape = { kind: z.enum(RECORD_KINDS), previousValue: z.number().nullable() };
 
 const monthEntriesSchema = z.array(z.object({ ...referenceShape, endedAt: z.number() }));
@@ -57,14 +59,14 @@ const performancesSchema = z.array(
 const exerciseSummarySchema = z.object({
   years: z.array(z.string()),
   workoutCount: z.number(),
-  lastDate: z.string(),
+  lastDate: localDateSchema,
   records: z.array(
     z.object({
       ...recordShape,
       exerciseId: z.string(),
       value: z.number(),
       workoutId: z.string(),
-      date: z.string(),
+      date: localDateSchema,
       setId: z.string(),
       weightKg: z.number(),
       reps: z.number(),
@@ -73,7 +75,11 @@ const exerciseSummarySchema = z.object({
 });
 
 export function getWorkoutRecord(workoutId: string): StoredRecord<FinishedWorkout> {
-  return { key: WORKOUT_KEY_PREFIX + workoutId, schema: finishedWorkoutSchema };
+  return {
+    key: WORKOUT_KEY_PREFIX + workoutId,
+    schema: finishedWorkoutSchema,
+    matchesKey: workout => workout.id === workoutId,
+  };
 }
 
 /** Ascending by month. */

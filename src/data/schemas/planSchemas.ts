@@ -57,5 +57,5 @@ export const hiitCircuitSchema: z.ZodType<HiitCircuit> = z.object({
   restSec: createNumberSchema(LIMITS.hiitRestSec),
   leadInSec: createNumberSchema(LIMITS.hiitLeadInSec),
   rounds: createNumberSchema(LIMITS.hiitRounds),
-  exerciseIds: z.array(idSchema),
+  exerciseIds: z.array(idSchema).min(1),
 });

@@ -4,7 +4,11 @@ import type { NumberRule } from '@/domain/numberInput';
 
 export const idSchema = z.string().min(1);
 export const localDateSchema = z.iso.date();
-export const timestampSchema = z.int();
+
+/** The largest offset from the epoch that a `Date` can hold. */
+const MAX_TIMESTAMP = 8.64e15;
+
+export const timestampSchema = z.int().min(-MAX_TIMESTAMP).max(MAX_TIMESTAMP);
 
 /** Only an integer rule limits precision: a weight typed in pounds is stored unrounded. */
 export function createNumberSchema(rule: NumberRule): z.ZodNumber {
