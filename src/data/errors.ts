@@ -1,4 +1,4 @@
-/** The key-value store refused a write. Nothing was changed. */
+/** Storage refused a write or a deletion. A transaction that fails changes nothing. */
 export class StorageWriteError extends Error {
   constructor(keys: readonly string[], cause: unknown) {
     super(`Writing ${keys.length} key(s) failed, starting with "${keys[0]}"`, { cause });

@@ -1,8 +1,10 @@
+import { createFakeServices } from '@dev/fakes/fakeServices';
 import { addDemoHistory } from '@dev/scenarios/demoHistory';
 import { openTestApplication } from '@test/support/openTestApplication';
 import { completeSnapshot } from '@test/support/storage';
 import { exportBackup } from '@/application/backup/exportData';
 import { deleteAllData } from '@/application/deleteAllData';
+import { StorageWriteError } from '@/data/errors';
 
 async function openUsedApplication() {
   const application = openTestApplication();
@@ -48,4 +50,17 @@ it('resets the settings apart from an analytics opt-out', async () => {
   deleteAllData(application);
 
   expect(application.stores.settings.getValue()).toMatchObject({ unit: 'kg', analytics: false });
+});
+
+it.each([
+  ['fileSharing', 'removeSharedFiles'],
+  ['snapshotFiles', 'removeAllFiles'],
+  ['keyValueStore', 'clear'],
+])('reports a failure of %s.%s as a failed write', (serviceName, methodName) => {
+  const services = createFakeServices();
+  services[serviceName][methodName] = () => {
+    throw new Error('Simulated file system failure');
+  };
+
+  expect(() => deleteAllData(openTestApplication(services))).toThrow(StorageWriteError);
 });

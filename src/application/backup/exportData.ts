@@ -1,4 +1,5 @@
 import type { Application } from '@/application/application';
+import { formatBackup } from '@/data/backup/backup';
 import { ignoreStorageWriteError } from '@/data/errors';
 import type { WorkoutHistory } from '@/data/history/workoutHistory';
 import { addCalendarDays, toLocalDate, type LocalDate, type Timestamp } from '@/domain/calendar';
@@ -13,7 +14,7 @@ export async function exportBackup(application: Application): Promise<void> {
   await services.fileSharing.shareFile({
     name: `sinew-backup-${toLocalDate(exportedAt)}.json`,
     mimeType: 'application/json',
-    text: JSON.stringify(createBackup(application)),
+    text: formatBackup(createBackup(application)),
   });
   ignoreStorageWriteError(() => stores.lastExportTime.updateValue(() => exportedAt));
 }

@@ -5,6 +5,7 @@ import { activeWorkoutRecord } from '@/data/recordDefinitions';
 import { toLocalDate } from '@/domain/calendar';
 import { HEALTH_METRICS, type HealthSample } from '@/domain/healthSample';
 import { abandonActiveRun, findActiveRun } from '@/domain/programRun';
+import type { Settings } from '@/domain/settings';
 import type { PickedFile } from '@/services/fileSharing';
 import type { RecordStore } from '@/stores/valueStore';
 
@@ -62,13 +63,20 @@ export function selectMissingRecords({ stores }: Application, backup: Backup): B
   };
 }
 
+/** An analytics opt-out stays, and so does a health import that is on, with its sync time. */
+function mergeSettings(stored: Settings, restored: Settings): Settings {
+  const { healthImport, lastHealthSync } = stored.healthImport ? stored : restored;
+  const analytics = stored.analytics && restored.analytics;
+  return { ...restored, analytics, healthImport, lastHealthSync };
+}
+
 function appendItems<Item>(store: RecordStore<readonly Item[]>, items: readonly Item[]): void {
   store.updateValue(storedItems => [...storedItems, ...items]);
 }
 
 /**
  * Adds the records that this phone lacks and takes the backup's settings, in one transaction.
- * No record on the phone is removed or replaced, and an analytics opt-out stays.
+ * No record on the phone is removed or replaced.
  */
 export function restoreBackup(application: Application, backup: Backup): void {
   const { services, database, stores } = application;
@@ -78,10 +86,7 @@ export function restoreBackup(application: Application, backup: Backup): void {
     : missing.programRuns;
 
   database.transact(() => {
-    stores.settings.updateValue(settings => ({
-      ...backup.settings,
-      analytics: settings.analytics && backup.settings.analytics,
-    }));
+    stores.settings.updateValue(settings => mergeSettings(settings, backup.settings));
     stores.builderInputs.updateValue(() => backup.builderInputs);
     stores.plateInventories.updateValue(() => backup.plateInventories);
     stores.lastExportTime.updateValue(time => time ?? Date.parse(backup.exportedAt));

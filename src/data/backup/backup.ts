@@ -36,6 +36,11 @@ export function hasBackupHeader(text: string): boolean {
   return new RegExp(`^\\s*\\{\\s*"app"\\s*:\\s*"${BACKUP_APP_NAME}"`).test(text);
 }
 
+/** Escapes U+FFFD, which marks a picked file as damaged when it appears unescaped. */
+export function formatBackup(backup: Backup): string {
+  return JSON.stringify(backup).replaceAll('\uFFFD', '\\uFFFD');
+}
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { createPickedFile } from '@dev/fakes/fakeFileSharing';
 import { createFakeKeyValueStore } from '@dev/fakes/fakeKeyValueStore';
 import { workoutArbitrary } from '@test/fixtures/arbitraries';
-import { createInjuryFixture, createWorkoutFixture } from '@test/fixtures/workouts';
+import { createInjuryFixture, createWorkoutFixture, NOW } from '@test/fixtures/workouts';
 import { findRefusalMessage } from '@test/support/importCsv';
 import { mutateText } from '@test/support/mutateText';
 import { openTestApplication } from '@test/support/openTestApplication';
@@ -13,6 +13,7 @@ import { exportBackup } from '@/application/backup/exportData';
 import { readBackupFile, restoreBackup } from '@/application/backup/restoreBackup';
 import { deleteAllData } from '@/application/deleteAllData';
 import { startProgram } from '@/application/programRuns';
+import { CIRCUIT_TEMPLATES } from '@/content/circuits';
 
 /** These files never change: every later version must open them. */
 const readFixture = name =>
@@ -87,7 +88,28 @@ it('gives back any store after export, deletion and restore', async () => {
   await fc.assert(property, { seed: 3, numRuns: 50 });
 });
 
+it('restores a backup whose text has a replacement character', async () => {
+  const application = openTestApplication();
+  application.stores.injuries.updateValue(() => [createInjuryFixture({ note: 'Pasted \uFFFD' })]);
+  await exportBackup(application);
+  const otherPhone = openTestApplication();
+
+  await restoreText(otherPhone, application.services.fileSharing.sharedFiles[0].text);
+
+  expect(otherPhone.stores.injuries.getValue()).toMatchObject([{ note: 'Pasted \uFFFD' }]);
+});
+
 describe('restoring onto a phone with data', () => {
+  it('leaves the phone’s health import on, with its own sync time', () => {
+    const application = openTestApplication();
+    const { settings } = application.stores;
+    settings.updateValue(value => ({ ...value, healthImport: true, lastHealthSync: NOW }));
+
+    restoreBackup(application, createBackup(openTestApplication()));
+
+    expect(settings.getValue()).toMatchObject({ healthImport: true, lastHealthSync: NOW });
+  });
+
   it('keeps the phone’s own workouts and its version of a shared one', async () => {
     const application = openTestApplication();
     const history = application.stores.history.getValue();
@@ -120,6 +142,16 @@ it.each([
   ['a CSV file', 'Date,Exercise,Weight,Reps', 'isn’t a Sinew backup'],
   ['a newer backup', editExport({ formatVersion: 2 }), 'newer version of Sinew'],
   ['an invalid value', editExport({ injuries: [{ id: 'a' }] }), '“injuries[0].area”'],
+  [
+    'a time that no date can hold',
+    editExport({ workouts: [{ ...expectedRecords.workouts[0], endedAt: 9e15 }] }),
+    '“workouts[0].endedAt”',
+  ],
+  [
+    'a circuit with no exercise',
+    editExport({ hiitCircuits: [{ ...CIRCUIT_TEMPLATES[0], exerciseIds: [] }] }),
+    '“hiitCircuits[0].exerciseIds”',
+  ],
   [
     'an unknown program',
     editExport({ programRuns: [{ ...expectedRecords.programRuns[0], templateId: 'none' }] }),
