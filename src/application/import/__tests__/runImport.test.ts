@@ -131,6 +131,18 @@ it('undoes an import and its custom exercises, and leaves an earlier import', as
   expect(application.stores.customExercises.getValue()).toEqual([]);
 });
 
+it('keeps a workout that a later import added again when the first import is undone', async () => {
+  const application = openTestApplication();
+  const history = application.stores.history.getValue();
+  const { report, workouts } = await importCsv(application, createDailyCsv(2));
+  history.removeWorkouts([workouts[0].id]);
+  await importCsv(application, createDailyCsv(2));
+
+  undoImport(application, report.batch);
+
+  expect(history.listAllWorkouts()).toEqual([workouts[0]]);
+});
+
 it('imports all or nothing, whichever write a kill or a full disk stops', async () => {
   const text = createDailyCsv(160);
   let hasFailed = true;
