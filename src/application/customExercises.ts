@@ -12,9 +12,7 @@ export function listExerciseWorkouts(
   history: WorkoutHistory,
   exerciseId: string,
 ): FinishedWorkout[] {
-  return history
-    .listPerformances(exerciseId)
-    .flatMap(({ workoutId }) => history.findWorkout(workoutId) ?? []);
+  return history.listWorkouts(history.listPerformances(exerciseId));
 }
 
 /** Archived exercises keep their names, so that restoring one never makes a duplicate. */

@@ -37,7 +37,7 @@ export function mergeExercise(
   const { getExercise } = stores.catalog.getValue();
   if (!canMergeInto(getExercise(sourceId), getExercise(targetId))) {
     throw new RangeError(
-      `mergeExercise requires a custom sourceId and a bundled targetId that are both timed or both counted, received "${sourceId}" and "${targetId}"`,
+      `mergeExercise requires a sourceId and a targetId that satisfy canMergeInto, received "${sourceId}" and "${targetId}"`,
     );
   }
   const replaceId = (exerciseId: string) => (exerciseId === sourceId ? targetId : exerciseId);

@@ -8,7 +8,7 @@ import {
   isCurrentDayWorkout,
   type ProgramRun,
 } from '@/domain/programRun';
-import type { FinishedWorkout } from '@/domain/workout';
+import type { FinishedWorkout, Workout } from '@/domain/workout';
 import type { Stores } from '@/stores/stores';
 import type { Application } from './application';
 
@@ -62,4 +62,14 @@ export function advanceRunOfWorkout(stores: Stores, workout: FinishedWorkout): v
   if (run && isCurrentDayWorkout(run, workout)) {
     saveRun(stores, advanceRun(run, getProgramTemplate(run.templateId), workout.localDate));
   }
+}
+
+/** True for a workout in a deload week of a program, which proposes no progression. */
+export function isDeloadWorkout(stores: Stores, workout: Workout): boolean {
+  const { programRunId, programPosition } = workout;
+  const run = stores.programRuns.getValue().find(({ id }) => id === programRunId);
+  if (!run || !programPosition) {
+    return false;
+  }
+  return getProgramTemplate(run.templateId).weeks[programPosition.week - 1]?.phase === 'deload';
 }

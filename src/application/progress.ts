@@ -63,7 +63,9 @@ export function listChartedExerciseIds(history: WorkoutHistory): string[] {
 export function readWeakPoints(history: WorkoutHistory, today: LocalDate): WeakPointAnalysis {
   const firstDate = addCalendarDays(today, 1 - WEAK_POINT_DAY_COUNT);
   return analyzeWeakPoints(lift => {
-    const performances = history.listPerformances(MAIN_LIFT_EXERCISE_IDS[lift], firstDate);
+    const performances = history
+      .listPerformances(MAIN_LIFT_EXERCISE_IDS[lift], firstDate)
+      .filter(performance => performance.localDate <= today);
     return Math.max(0, ...performances.map(performance => performance.bestValues.e1rm ?? 0));
   });
 }

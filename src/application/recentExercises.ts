@@ -11,8 +11,7 @@ export function listRecentExercises(
   getExercise: ExerciseLookup,
 ): Exercise[] {
   const exerciseIds = history
-    .listLatestReferences(RECENT_WORKOUT_COUNT)
-    .flatMap(({ workoutId }) => history.findWorkout(workoutId) ?? [])
+    .listWorkouts(history.listLatestReferences(RECENT_WORKOUT_COUNT))
     .flatMap(listExerciseIds);
   return [...new Set(exerciseIds)]
     .map(getExercise)

@@ -17,7 +17,7 @@ import {
 } from '@/domain/workoutPlan';
 import type { Application } from './application';
 import { findProgression } from './exerciseProgression';
-import { advanceRunOfWorkout } from './programRuns';
+import { advanceRunOfWorkout, isDeloadWorkout } from './programRuns';
 
 /** Returns `planned` with its rows prefilled from the previous performance. */
 export function createWorkoutExercise(
@@ -41,13 +41,17 @@ export function createWorkoutExercise(
   };
 }
 
-/** Like `createWorkoutExercise`, with today's progression applied to the rows. */
+/** Like `createWorkoutExercise`, with today's progression applied to the rows for `workout`. */
 export function createActiveExercise(
   application: Application,
   planned: PlannedExercise,
+  workout = application.stores.activeWorkout.getValue().workout,
 ): WorkoutExercise {
   const { catalog, exercisePreferences, history, settings } = application.stores;
   const workoutExercise = createWorkoutExercise(application, planned);
+  if (workout && isDeloadWorkout(application.stores, workout)) {
+    return workoutExercise;
+  }
   const exercise = catalog.getValue().getExercise(planned.exerciseId);
   const unit =
     getExercisePreference(exercisePreferences.getValue(), exercise.id).unit ??
@@ -70,7 +74,7 @@ export function startWorkout(application: Application, plan: WorkoutPlan): Activ
     throw new Error(`startWorkout requires no active workout, found "${activeWorkout.id}"`);
   }
   const startedAt = services.clock.getTime();
-  const workout: ActiveWorkout = {
+  const emptyWorkout: ActiveWorkout = {
     id: services.createId(),
     name: plan.name,
     note: '',
@@ -81,12 +85,16 @@ export function startWorkout(application: Application, plan: WorkoutPlan): Activ
     localDate: toLocalDate(startedAt),
     programRunId: plan.program?.runId ?? null,
     programPosition: plan.program?.position ?? null,
-    exercises: plan.exercises.map(planned => createActiveExercise(application, planned)),
+    exercises: [],
     restTimer: null,
     holdTimer: null,
     selectedExerciseId: null,
     editedSetIds: [],
   };
+  const exercises = plan.exercises.map(planned =>
+    createActiveExercise(application, planned, emptyWorkout),
+  );
+  const workout = { ...emptyWorkout, exercises };
   stores.activeWorkout.setWorkout(workout);
   return workout;
 }

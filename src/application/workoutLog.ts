@@ -47,9 +47,7 @@ export function readLogPages(
   const limit = pageCount * LOG_PAGE_SIZE;
   const references = sources.history.listLatestReferences(limit + 1, lastDate);
   const nextReference = references[limit];
-  const workouts = references
-    .slice(0, limit)
-    .flatMap(({ workoutId }) => sources.history.findWorkout(workoutId) ?? []);
+  const workouts = sources.history.listWorkouts(references.slice(0, limit));
   const workoutsByWeek = groupBy(workouts, workout => getWeekRange(workout.localDate).first);
   const sections = [...workoutsByWeek].map(([monday, weekWorkouts]) => {
     const section = createSection(sources, getWeekRange(monday), weekWorkouts);

@@ -111,8 +111,15 @@ export function createDuplicateFinder(
   return name => matchName(name)?.exercise;
 }
 
-/** Timed sets and counted sets cannot share records, so `target` must be of the same kind. */
+/**
+ * Timed sets and counted sets cannot share records, so `target` must be of the same kind. Assistance
+ * must stay assistance, or it would set weight records.
+ */
 export function canMergeInto(source: Exercise, target: Exercise): boolean {
   const isTimed = (exercise: Exercise) => exercise.measurement === 'duration';
-  return source.isCustom && !target.isCustom && isTimed(source) === isTimed(target);
+  const keepsAssistance =
+    source.measurement !== 'assisted-reps' || target.measurement === 'assisted-reps';
+  return (
+    source.isCustom && !target.isCustom && isTimed(source) === isTimed(target) && keepsAssistance
+  );
 }

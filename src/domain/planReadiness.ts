@@ -12,5 +12,7 @@ export function computePlanReadiness(
 ): number {
   const setCounts = creditSetsToMuscles(exercises, getExercise);
   const weightedSum = sumBy(MUSCLE_IDS, muscleId => setCounts[muscleId] * readiness[muscleId]);
-  return Math.floor(weightedSum / sumBy(MUSCLE_IDS, muscleId => setCounts[muscleId]));
+  const setCount = sumBy(MUSCLE_IDS, muscleId => setCounts[muscleId]);
+  // An imported exercise has no muscles, so nothing of it is fatigued.
+  return setCount > 0 ? Math.floor(weightedSum / setCount) : 100;
 }

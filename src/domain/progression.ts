@@ -80,10 +80,12 @@ function getHarderDirection(exercise: Exercise): -1 | 1 {
   return exercise.measurement === 'assisted-reps' ? -1 : 1;
 }
 
-function increaseLoad(weightKg: number, input: ProgressionInput): number {
-  const { exercise, unit } = input;
+/** Returns the first multiple of the exercise's step that is at least half a step harder. */
+function increaseLoad(weightKg: number, { exercise, unit }: ProgressionInput): number {
   const step = getWeightStep(exercise, unit);
-  return stepWeight(roundToStep(weightKg, input), getHarderDirection(exercise), step, unit);
+  const direction = getHarderDirection(exercise);
+  const stepCount = (direction * convertFromKilograms(weightKg, unit)) / step;
+  return toValidKilograms(direction * Math.ceil(stepCount + 0.5 - FLOAT_TOLERANCE) * step, unit);
 }
 
 /** Eases the load by at least one step, and never below the bar or the lightest weight. */

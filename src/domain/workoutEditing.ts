@@ -245,8 +245,11 @@ export function reassignSets(
 ): WorkoutExercise {
   const planned = planReplacement(workoutExercise, [], exercise);
   const [defaults] = prefillSets(planned, exercise, []);
+  // A HIIT work phase, and an imported set with both reps and seconds, suit either measurement.
+  const needsConversion = ({ reps, durationSec }: SetEntry) =>
+    exercise.measurement === 'duration' ? durationSec === null : durationSec !== null && reps === 1;
   const convertSet = (set: SetEntry): SetEntry =>
-    defaults && (set.durationSec === null) !== (defaults.durationSec === null)
+    defaults && needsConversion(set)
       ? { ...set, reps: defaults.reps, durationSec: defaults.durationSec }
       : set;
   return {

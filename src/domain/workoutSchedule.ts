@@ -5,6 +5,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   parseLocalDate,
+  toLocalDate,
   type LocalDate,
   type Timestamp,
 } from './calendar';
@@ -38,8 +39,13 @@ function moveStart(
   return { localDate, startedAt, endedAt: startedAt + schedule.endedAt - schedule.startedAt };
 }
 
-/** Returns an evening hour on `localDate`, or as much of the last hour as lies on that date. */
-export function createDefaultSchedule(localDate: LocalDate, now: Timestamp): WorkoutSchedule {
+/**
+ * Returns an evening hour on `date`, or as much of the last hour as lies on that date. A future
+ * `date` stands for today.
+ */
+export function createDefaultSchedule(date: LocalDate, now: Timestamp): WorkoutSchedule {
+  const today = toLocalDate(now);
+  const localDate = date < today ? date : today;
   const midnight = parseLocalDate(localDate);
   const eveningStart = setDateParts(midnight, { hours: DEFAULT_START_HOUR }).getTime();
   const endedAt = Math.min(eveningStart + HOUR_MS, now - (now % MINUTE_MS));

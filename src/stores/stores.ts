@@ -81,8 +81,10 @@ export function createStores(
 ): Stores {
   const customExercises = createRecordStore(database, customExercisesRecord, []);
   const catalog = createDerivedStore(customExercises, createExerciseCatalog);
-  const history = createWorkoutHistory(database, exerciseId =>
-    catalog.getValue().getExercise(exerciseId),
+  const history = createWorkoutHistory(
+    database,
+    exerciseId => catalog.getValue().getExercise(exerciseId),
+    getTime,
   );
   const healthSamples = createHealthSampleRepository(database);
   return {

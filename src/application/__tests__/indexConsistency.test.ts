@@ -35,7 +35,9 @@ const operationArbitrary = fc.oneof(
     batches.slice(0, 1).forEach(batch => undoImport(application, batch));
   }),
   fc.constant(application => {
-    mergeExercise(application, CUSTOM_EXERCISE_ID, 'barbell-bench-press');
+    const { measurement } = application.stores.catalog.getValue().getExercise(CUSTOM_EXERCISE_ID);
+    const targetId = measurement === 'assisted-reps' ? 'assisted-pull-up' : 'barbell-bench-press';
+    mergeExercise(application, CUSTOM_EXERCISE_ID, targetId);
     saveCustomExercise(application, customExercise);
   }),
   fc

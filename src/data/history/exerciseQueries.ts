@@ -1,5 +1,5 @@
 import { readList, type Database } from '@/data/database';
-import { getYearKey, type LocalDate } from '@/domain/calendar';
+import { getYearKey, toLocalDate, type LocalDate, type Timestamp } from '@/domain/calendar';
 import type { ExerciseLookup } from '@/domain/exercise';
 import type { Performance, PersonalRecord } from '@/domain/records';
 import {
@@ -26,7 +26,10 @@ export type ExerciseQueries = {
   findExerciseSummary: (exerciseId: string) => ExerciseSummary | undefined;
   /** Returns the performances from `firstDate` on, or of all time, oldest first. */
   listPerformances: (exerciseId: string, firstDate?: LocalDate) => Performance[];
-  /** Returns the newest `limit` performances that have a hard set, newest first. */
+  /**
+   * Returns the newest `limit` performances that have a hard set, newest first. Without `before`,
+   * it leaves out those that an import or a wrong clock dated in the future.
+   */
   listLatestPerformances: (
     exerciseId: string,
     limit: number,
@@ -44,6 +47,7 @@ export type ExerciseQueries = {
 export function createExerciseQueries(
   database: Database,
   getExercise: ExerciseLookup,
+  getTime: () => Timestamp,
 ): ExerciseQueries {
   const listLoggedExerciseIds = () => readList(database, loggedExerciseIdsRecord);
   const findExerciseSummary = (exerciseId: string) =>
@@ -58,6 +62,13 @@ export function createExerciseQueries(
     limit: number,
     before?: WorkoutReference,
   ): Performance[] {
+    const now = getTime();
+    const today = toLocalDate(now);
+    // A change of time zone can put either the date or the time of a past workout ahead.
+    const isEarlier = (performance: Performance) =>
+      before
+        ? compareChronologically(performance, before) < 0
+        : performance.localDate <= today || performance.startedAt <= now;
     const performances: Performance[] = [];
     const years = listYears(exerciseId).filter(
       year => !before || year <= getYearKey(before.localDate),
@@ -68,7 +79,7 @@ export function createExerciseQueries(
       }
       const yearPerformances = readYear(exerciseId, year)
         .filter(performance => performance.hardSetCount > 0)
-        .filter(performance => !before || compareChronologically(performance, before) < 0);
+        .filter(isEarlier);
       performances.push(...yearPerformances.reverse());
     }
     return performances.slice(0, limit);

@@ -1,4 +1,5 @@
 import type { Database } from '@/data/database';
+import type { Timestamp } from '@/domain/calendar';
 import type { ExerciseLookup } from '@/domain/exercise';
 import { createExerciseQueries, type ExerciseQueries } from './exerciseQueries';
 import { createHistoryWriter, type HistoryWriter } from './historyWriter';
@@ -10,10 +11,11 @@ export type WorkoutHistory = WorkoutQueries & ExerciseQueries & HistoryWriter;
 export function createWorkoutHistory(
   database: Database,
   getExercise: ExerciseLookup,
+  getTime: () => Timestamp,
 ): WorkoutHistory {
   return {
     ...createWorkoutQueries(database),
-    ...createExerciseQueries(database, getExercise),
+    ...createExerciseQueries(database, getExercise, getTime),
     ...createHistoryWriter(database, getExercise),
   };
 }

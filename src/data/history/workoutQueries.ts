@@ -24,6 +24,8 @@ import {
 
 export type WorkoutQueries = {
   findWorkout: (workoutId: string) => FinishedWorkout | undefined;
+  /** Keeps the order of `references`, and skips those that have no readable workout. */
+  listWorkouts: (references: readonly WorkoutReference[]) => FinishedWorkout[];
   countWorkouts: () => number;
   /** Oldest first. Reads every workout without the indexes, so it is for exports and rebuilds. */
   listAllWorkouts: () => FinishedWorkout[];
@@ -53,10 +55,10 @@ export function readAllWorkouts(database: Database): FinishedWorkout[] {
 export function createWorkoutQueries(database: Database): WorkoutQueries {
   const readMonths = () => readList(database, monthSummariesRecord);
   const readEntries = ({ month }: MonthSummary) => readList(database, getMonthEntriesRecord(month));
-  const readEntryWorkouts = (entries: readonly WorkoutReference[]) =>
+  const listWorkouts = (references: readonly WorkoutReference[]) =>
     readWorkouts(
       database,
-      entries.map(entry => entry.workoutId),
+      references.map(reference => reference.workoutId),
     );
 
   function listLatestReferences(limit: number, lastDate = '9999-12-31'): WorkoutReference[] {
@@ -81,13 +83,14 @@ export function createWorkoutQueries(database: Database): WorkoutQueries {
 
   return {
     findWorkout: workoutId => database.read(getWorkoutRecord(workoutId)),
+    listWorkouts,
     countWorkouts: () => sumBy(readMonths(), summary => summary.workoutCount),
     listAllWorkouts: () => readAllWorkouts(database),
     listLatestReferences,
     listReferencesInRange,
-    listWorkoutsInRange: range => readEntryWorkouts(listReferencesInRange(range)),
+    listWorkoutsInRange: range => listWorkouts(listReferencesInRange(range)),
     listWorkoutsEndedSince: time =>
-      readEntryWorkouts(
+      listWorkouts(
         readMonths()
           .filter(summary => summary.latestEndedAt >= time)
           .flatMap(readEntries)

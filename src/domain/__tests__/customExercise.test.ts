@@ -72,3 +72,9 @@ describe('createDuplicateFinder', () => {
 it('refuses to merge a timed exercise into a counted one', () => {
   expect(canMergeInto(applyDraft(blank, draft), getExercise('barbell-back-squat'))).toBe(false);
 });
+
+it('refuses a merge that would turn assistance into lifted weight', () => {
+  const assisted = { ...blank, measurement: 'assisted-reps' };
+
+  expect(canMergeInto(assisted, getExercise('pull-up'))).toBe(false);
+});

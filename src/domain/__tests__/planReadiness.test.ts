@@ -10,3 +10,12 @@ it('weights each muscle’s readiness by its planned sets', () => {
 
   expect(computePlanReadiness(exercises, () => press, readiness)).toBe(66);
 });
+
+it('is 100 for a plan whose exercises have no muscles', () => {
+  const imported = createExerciseFixture({ muscleScores: {} });
+  const readiness = mapMuscles(() => 50);
+
+  const exercises = [{ exerciseId: imported.id, setCount: 4 }];
+
+  expect(computePlanReadiness(exercises, () => imported, readiness)).toBe(100);
+});

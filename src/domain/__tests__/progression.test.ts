@@ -79,3 +79,11 @@ it('deloads an assisted exercise with more assistance', () => {
 it('adds reps beyond the range to an exercise with no load', () => {
   expect(propose([[0, 8]], { exerciseId: 'pull-up' })).toEqual(['addRep', '0 × 9']);
 });
+
+it.each([
+  [5, '6 × 5'],
+  [15, '16 × 5'],
+  [17.5, '20 × 5'],
+])('steps a %d kg dumbbell to the first load that is half a step heavier', (weight, expected) => {
+  expect(propose([[weight, 8]], { exerciseId: 'dumbbell-curl' })).toEqual(['addLoad', expected]);
+});

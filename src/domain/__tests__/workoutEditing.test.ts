@@ -77,3 +77,14 @@ it('gives counted sets a duration when they are reassigned to a timed exercise',
 
   expect(sets).toMatchObject([{ reps: 1, durationSec: 30 }]);
 });
+
+it.each([
+  ['a HIIT work phase', { reps: 0, durationSec: 40 }],
+  ['an imported set with both reps and seconds', { reps: 12, durationSec: 40 }],
+])('keeps the values of %s that is reassigned to a counted exercise', (_description, values) => {
+  const [workoutExercise] = createActiveWorkoutFixture({ a: [values] }).exercises;
+
+  const { sets } = reassignSets(workoutExercise, getExercise('push-up'));
+
+  expect(sets).toMatchObject([values]);
+});

@@ -4,12 +4,15 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findProgression } from '@/application/exerciseProgression';
+import { isDeloadWorkout } from '@/application/programRuns';
 import { ExerciseNote } from '@/components/workout-editor/ExerciseNote';
 import type { ExerciseOutline } from '@/components/workout-editor/useExerciseOutline';
 import { useEditorSelector, useWorkoutEditor } from '@/components/workout-editor/workoutEditor';
 import { applyTargets, areTargetsApplied } from '@/domain/progression';
 import { isRegularSet } from '@/domain/setTypes';
 import { findWorkoutExercise, updateSets } from '@/domain/workoutEditing';
+import { useActiveWorkout } from '@/features/runner/useActiveWorkout';
+import { useApplication } from '@/hooks/useApplication';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
 import { formatWeight } from '@/i18n/formatNumbers';
@@ -26,6 +29,8 @@ export function ProgressionNotice({ outline }: ProgressionNoticeProps): ReactEle
   const editor = useWorkoutEditor();
   const history = useStoreValue('history');
   const unit = useWeightUnit(exercise.id);
+  const { stores } = useApplication();
+  const isDeload = useActiveWorkout(workout => isDeloadWorkout(stores, workout));
   const progression = useMemo(
     () => findProgression(history, { exercise, repRange, unit }),
     [history, exercise, repRange, unit],
@@ -36,7 +41,7 @@ export function ProgressionNotice({ outline }: ProgressionNoticeProps): ReactEle
   const hasOpenSets = useEditorSelector(editor, content =>
     findWorkoutExercise(content, id)?.sets.some(set => isRegularSet(set) && !set.done),
   );
-  if (!progression || !repRange) {
+  if (!progression || !repRange || isDeload) {
     return null;
   }
   const { reason, targets, previous, changeKg } = progression;
