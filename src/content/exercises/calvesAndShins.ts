@@ -169,7 +169,7 @@ export const CALVES_AND_SHINS: ExerciseDefinition[] = [
     muscleScores: { calves: 90 },
     injuryTags: ['ankle', 'lower-back'],
     steps: [
-      'Stand inside a rack with the bar on your upper back.',
+      'Take the bar from a rack onto your upper back and step back.',
       'Lift your heels as high as you can.',
       'Lower them softly to the floor.',
     ],
