@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/DetailScreen';
 import { findExercisePicture } from '@/components/exercise/exercisePictures';
 import { findExerciseCautions } from '@/domain/cautions';
 import { useStoreSelector, useStoreValue } from '@/hooks/useStoreValue';
@@ -9,7 +10,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import { Banner } from '@/ui/Banner';
 import { IconButton } from '@/ui/IconButton';
 import { ButtonRow } from '@/ui/layout/ButtonRow';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { CustomExerciseNotices } from './components/CustomExerciseNotices';
 import { CustomExerciseOverlays, type CustomOverlay } from './components/CustomExerciseOverlays';
 import { DemoCard } from './components/DemoCard';
@@ -45,8 +45,6 @@ export function ExerciseDetailScreen({
         formatExerciseKind(exercise),
         isEditable && t('customExercise.custom'),
       ])}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
       actions={
         isEditable && (
           <IconButton

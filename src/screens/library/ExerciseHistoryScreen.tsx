@@ -3,11 +3,11 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DetailScreen } from '@/components/DetailScreen';
 import { ExerciseThumbnail } from '@/components/exercise/ExerciseThumbnail';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import type { ScreenProps } from '@/navigation/routes';
 import { EmptyState } from '@/ui/EmptyState';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { Stack } from '@/ui/layout/Stack';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { layout, spacing } from '@/ui/theme/tokens';
@@ -38,13 +38,7 @@ export function ExerciseHistoryScreen({
   const openWorkout = (workoutId: string) => navigation.navigate('WorkoutDetail', { workoutId });
 
   return (
-    <DetailScreen
-      title={t('exerciseHistory.title')}
-      caption={exercise.name}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
-      scroll={isEmpty}
-    >
+    <DetailScreen title={t('exerciseHistory.title')} caption={exercise.name} scroll={isEmpty}>
       {isEmpty ? (
         <EmptyState
           illustration={<ExerciseThumbnail exercise={exercise} size={EMPTY_PICTURE_SIZE} />}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { DetailScreen } from '@/components/DetailScreen';
 import { ExerciseBrowser } from '@/components/exercise/ExerciseBrowser';
 import { useExerciseBrowser } from '@/components/exercise/useExerciseBrowser';
 import type { ScreenProps } from '@/navigation/routes';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { ArchiveButton } from './components/ArchiveButton';
 
 export function LibraryScreen({ navigation, route }: ScreenProps<'Library'>): ReactElement {
@@ -19,8 +19,6 @@ export function LibraryScreen({ navigation, route }: ScreenProps<'Library'>): Re
   return (
     <DetailScreen
       title={t('library.title')}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
       actions={
         <>
           <ArchiveButton />

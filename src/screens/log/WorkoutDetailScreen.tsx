@@ -5,6 +5,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/DetailScreen';
 import { useSave } from '@/components/useSave';
 import { groupSupersets } from '@/domain/supersets';
 import { toPlannedExercises } from '@/domain/workoutPlan';
@@ -15,7 +16,6 @@ import { formatRelativeDate, formatTimeOfDay } from '@/i18n/formatDates';
 import type { ScreenProps } from '@/navigation/routes';
 import { IconButton } from '@/ui/IconButton';
 import { ButtonRow } from '@/ui/layout/ButtonRow';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { ActionSheet } from '@/ui/overlays/ActionSheet';
 import { useToast } from '@/ui/overlays/useToast';
 import { FiguresCard } from './components/FiguresCard';
@@ -72,8 +72,6 @@ export function WorkoutDetailScreen({
     <DetailScreen
       title={workout.name}
       caption={`${formatRelativeDate(workout.localDate, today)}, ${timeRange}`}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
       actions={
         <IconButton
           icon={Ellipsis}

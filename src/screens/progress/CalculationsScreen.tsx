@@ -1,20 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '@/navigation/routes';
+import { DetailScreen } from '@/components/DetailScreen';
 import { Card } from '@/ui/Card';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { Text } from '@/ui/Text';
 
 const TOPICS = ['hardSets', 'readiness', 'volume', 'e1rm', 'weakPoints'] as const;
 
-export function CalculationsScreen({ navigation }: ScreenProps<'Calculations'>): ReactElement {
+export function CalculationsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <DetailScreen
-      title={t('progress.calculations.title')}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
-    >
+    <DetailScreen title={t('progress.calculations.title')}>
       {TOPICS.map(topic => (
         <Card key={topic} gap="sm">
           <Text role="heading" variant="headline">

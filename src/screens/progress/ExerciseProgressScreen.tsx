@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/DetailScreen';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { Text } from '@/ui/Text';
 import { ExerciseTrendCard } from './components/ExerciseTrendCard';
 import { RecordRows } from './components/RecordRows';
@@ -17,11 +17,7 @@ export function ExerciseProgressScreen({
   const { exerciseId } = route.params;
   const exercise = useStoreValue('catalog').getExercise(exerciseId);
   return (
-    <DetailScreen
-      title={exercise.name}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
-    >
+    <DetailScreen title={exercise.name}>
       <ExerciseTrendCard
         exercise={exercise}
         heading={

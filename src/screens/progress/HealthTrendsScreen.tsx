@@ -1,18 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/DetailScreen';
 import { HEALTH_METRICS } from '@/domain/healthSample';
-import type { ScreenProps } from '@/navigation/routes';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { HealthTrendCard } from './components/HealthTrendCard';
 
-export function HealthTrendsScreen({ navigation }: ScreenProps<'HealthTrends'>): ReactElement {
+export function HealthTrendsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <DetailScreen
-      title={t('progress.health.title')}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
-    >
+    <DetailScreen title={t('progress.health.title')}>
       {HEALTH_METRICS.map(metric => (
         <HealthTrendCard key={metric} metric={metric} />
       ))}

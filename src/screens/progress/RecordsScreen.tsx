@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { listRecordHolderIds } from '@/application/progress';
+import { DetailScreen } from '@/components/DetailScreen';
 import { ExerciseRow } from '@/components/exercise/ExerciseRow';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import type { ScreenProps } from '@/navigation/routes';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { layout, spacing } from '@/ui/theme/tokens';
 import { RecordRows } from './components/RecordRows';
@@ -32,8 +32,6 @@ export function RecordsScreen({ navigation }: ScreenProps<'Records'>): ReactElem
     <DetailScreen
       title={t('progress.records.title')}
       caption={isEmpty ? undefined : t('progress.records.caption', { count: exercises.length })}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
       scroll={isEmpty}
     >
       {isEmpty ? (

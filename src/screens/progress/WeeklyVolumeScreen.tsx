@@ -1,6 +1,7 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/DetailScreen';
 import { PeriodNavigator } from '@/components/PeriodNavigator';
 import { CloseWeekButton } from '@/components/plan/CloseWeekButton';
 import { addCalendarDays, getWeekRange } from '@/domain/calendar';
@@ -12,7 +13,6 @@ import { formatRelativeWeek } from '@/i18n/formatPeriods';
 import type { ScreenProps } from '@/navigation/routes';
 import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { VolumeChart } from '@/components/volume/VolumeChart';
 import { useWeekVolume } from './useWeekVolume';
 
@@ -30,8 +30,6 @@ export function WeeklyVolumeScreen({ navigation }: ScreenProps<'WeeklyVolume'>):
     <DetailScreen
       title={t('progress.volume.title')}
       caption={t('progress.volume.inRangeCount', { count: inRangeCount, total: MUSCLE_IDS.length })}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
       actions={
         <IconButton
           icon={SlidersHorizontal}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { saveEditedWorkout, type WorkoutDetails } from '@/application/finishedWorkoutEditing';
+import { DetailScreen } from '@/components/DetailScreen';
 import { useDiscardPrompt } from '@/components/useDiscardPrompt';
 import { useSave } from '@/components/useSave';
 import { ExerciseCardList } from '@/components/workout-editor/ExerciseCardList';
@@ -10,12 +11,10 @@ import { useDraftWorkoutEditor } from '@/components/workout-editor/useDraftWorko
 import { useEditorSelector, WorkoutEditorContext } from '@/components/workout-editor/workoutEditor';
 import type { FinishedWorkout } from '@/domain/workout';
 import { useApplication } from '@/hooks/useApplication';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStoreSelector } from '@/hooks/useStoreValue';
 import { formatDuration } from '@/i18n/formatDates';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/inputs/TextField';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { useToast } from '@/ui/overlays/useToast';
 import { Text } from '@/ui/Text';
 import { ScheduleFields } from './ScheduleFields';
@@ -28,7 +27,6 @@ export function WorkoutForm({ title, workout }: WorkoutFormProps): ReactElement 
   const { name, note, localDate, startedAt, endedAt } = workout;
   const { t } = useTranslation();
   const application = useApplication();
-  const navigation = useAppNavigation();
   const save = useSave();
   const { showToast } = useToast();
   const editor = useDraftWorkoutEditor(workout);
@@ -65,8 +63,6 @@ export function WorkoutForm({ title, workout }: WorkoutFormProps): ReactElement 
       <DetailScreen
         title={title}
         caption={formatDuration(schedule.endedAt - schedule.startedAt)}
-        backLabel={t('common.back')}
-        onBack={() => navigation.goBack()}
         footer={
           <>
             {problem ? (

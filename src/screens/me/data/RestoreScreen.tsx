@@ -6,12 +6,12 @@ import {
   restoreBackup,
   selectMissingRecords,
 } from '@/application/backup/restoreBackup';
+import { DetailScreen } from '@/components/DetailScreen';
 import { useSave } from '@/components/useSave';
 import type { Backup } from '@/data/backup/backup';
 import { useApplication } from '@/hooks/useApplication';
 import type { ScreenProps } from '@/navigation/routes';
 import { ButtonRow } from '@/ui/layout/ButtonRow';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { useToast } from '@/ui/overlays/useToast';
 import { BackupPreview } from './BackupPreview';
 import { FileChoice } from './FileChoice';
@@ -53,12 +53,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'RestoreBackup'>): Rea
     />
   );
   return (
-    <DetailScreen
-      title={t('data.restore.title')}
-      backLabel={t('common.back')}
-      onBack={navigation.goBack}
-      footer={footer}
-    >
+    <DetailScreen title={t('data.restore.title')} footer={footer}>
       {backup ? (
         <BackupPreview backup={backup} />
       ) : (

@@ -6,10 +6,9 @@ import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '@/navigation/routes';
+import { DetailScreen } from '@/components/DetailScreen';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { Row } from '@/ui/layout/Row';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -27,14 +26,10 @@ const TOPICS = [
 
 const CREDITS = ['figure', 'bodyMap', 'typeface', 'icons', 'libraries'] as const;
 
-export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
+export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <DetailScreen
-      title={t('privacy.title')}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
-    >
+    <DetailScreen title={t('privacy.title')}>
       {TOPICS.map(({ key, icon }) => (
         <Card key={key} gap="sm">
           <Row>

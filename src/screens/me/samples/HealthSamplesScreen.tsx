@@ -8,13 +8,13 @@ import Weight from 'lucide-react-native/icons/weight';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { DetailScreen } from '@/components/DetailScreen';
 import { selectDailySamples, type HealthMetric } from '@/domain/healthSample';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { Stack } from '@/ui/layout/Stack';
 import { ListGroupItem } from '@/ui/ListGroupItem';
 import { SectionHeader } from '@/ui/SectionHeader';
@@ -52,8 +52,6 @@ export function HealthSamplesScreen({
   return (
     <DetailScreen
       title={t(`terms.healthMetric.${metric}`)}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
       scroll={loadedCount === 0}
       footer={
         <Button

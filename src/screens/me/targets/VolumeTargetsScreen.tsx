@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DetailScreen } from '@/components/DetailScreen';
 import { useSave } from '@/components/useSave';
 import { MUSCLES } from '@/content/muscles';
 import { MUSCLE_IDS, type MuscleId } from '@/domain/muscle';
@@ -16,8 +17,6 @@ import {
 } from '@/domain/volume';
 import { useApplication } from '@/hooks/useApplication';
 import { useStoreValue } from '@/hooks/useStoreValue';
-import type { ScreenProps } from '@/navigation/routes';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { Stack } from '@/ui/layout/Stack';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListGroupItem } from '@/ui/ListGroupItem';
@@ -30,7 +29,7 @@ import { TargetDialog } from './TargetDialog';
 import { TargetRow } from './TargetRow';
 import { useTargetSummary } from './useTargetSummary';
 
-export function VolumeTargetsScreen({ navigation }: ScreenProps<'VolumeTargets'>): ReactElement {
+export function VolumeTargetsScreen(): ReactElement {
   const { t } = useTranslation();
   const { updateValue } = useApplication().stores.volumeTargets;
   const save = useSave();
@@ -62,8 +61,6 @@ export function VolumeTargetsScreen({ navigation }: ScreenProps<'VolumeTargets'>
       scroll={false}
       title={t('volumeTargets.screenTitle')}
       caption={t('volumeTargets.caption')}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
     >
       <FlashList
         data={MUSCLE_IDS.map(muscleId => targets[muscleId])}

@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/DetailScreen';
 import { useSave } from '@/components/useSave';
 import { listActiveInjuries } from '@/domain/cautions';
 import type { BuilderInputs } from '@/domain/session-builder/builderInputs';
@@ -15,7 +16,6 @@ import { useBuilderContext } from '@/screens/train/useBuilderContext';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { Row } from '@/ui/layout/Row';
 import { Text } from '@/ui/Text';
 import { EquipmentSection } from './EquipmentSection';
@@ -62,8 +62,6 @@ export function SessionBuilderScreen({
   return (
     <DetailScreen
       title={t('train.builder.title')}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
       footer={
         <>
           {noMatchCause && (

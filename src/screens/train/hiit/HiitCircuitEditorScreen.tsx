@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { DetailScreen } from '@/components/DetailScreen';
 import { useDiscardPrompt } from '@/components/useDiscardPrompt';
 import { useSave } from '@/components/useSave';
 import { CIRCUIT_TEMPLATES } from '@/content/circuits';
@@ -13,7 +14,6 @@ import { useStoreSelector, useStoreValue } from '@/hooks/useStoreValue';
 import type { ScreenProps } from '@/navigation/routes';
 import { Banner } from '@/ui/Banner';
 import { ButtonRow } from '@/ui/layout/ButtonRow';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { useToast } from '@/ui/overlays/useToast';
 import { CircuitExercises } from './CircuitExercises';
 import { CircuitFields } from './CircuitFields';
@@ -70,8 +70,6 @@ export function HiitCircuitEditorScreen({
   return (
     <DetailScreen
       title={t(sourceId ? 'hiit.circuit' : 'hiit.newCircuit')}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
       actions={ownCircuit && <DeleteCircuitButton circuit={ownCircuit} onDeleted={leaveScreen} />}
       footer={
         <ButtonRow

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/DetailScreen';
 import { ExerciseThumbnail } from '@/components/exercise/ExerciseThumbnail';
 import { CIRCUIT_TEMPLATES } from '@/content/circuits';
 import { computeCircuitSec, getRoundExerciseId, type HiitCircuit } from '@/domain/hiitCircuit';
@@ -10,7 +11,6 @@ import { formatClock } from '@/i18n/formatDates';
 import { joinDetails } from '@/i18n/formatTraining';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { SectionHeader } from '@/ui/SectionHeader';
@@ -46,8 +46,6 @@ export function HiitCircuitsScreen({ navigation }: ScreenProps<'HiitCircuits'>):
   return (
     <DetailScreen
       title={t('hiit.title')}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
       footer={
         <Button
           label={t('hiit.newCircuit')}

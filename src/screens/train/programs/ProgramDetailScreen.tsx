@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveRun } from '@/application/programRuns';
+import { DetailScreen } from '@/components/DetailScreen';
 import { ProgramOptionsButton } from '@/components/program/ProgramOptionsButton';
 import { useSave } from '@/components/useSave';
 import { getProgramTemplate } from '@/content/programs/programTemplates';
@@ -13,7 +14,6 @@ import { useStoreValue } from '@/hooks/useStoreValue';
 import { useTodayProgramDay } from '@/hooks/useTodayProgramDay';
 import type { ScreenProps } from '@/navigation/routes';
 import { Banner } from '@/ui/Banner';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { Text } from '@/ui/Text';
 import { ActiveRunFooter, RepeatDayButton } from './ActiveRunButtons';
 import { ProgramAbout } from './ProgramAbout';
@@ -24,10 +24,7 @@ import { StartProgramFooter } from './StartProgramFooter';
 import { WeeklySets } from './WeeklySets';
 import { WeekSelector } from './WeekSelector';
 
-export function ProgramDetailScreen({
-  route,
-  navigation,
-}: ScreenProps<'ProgramDetail'>): ReactElement {
+export function ProgramDetailScreen({ route }: ScreenProps<'ProgramDetail'>): ReactElement {
   const { templateId } = route.params;
   const { t } = useTranslation();
   const { stores } = useApplication();
@@ -69,8 +66,6 @@ export function ProgramDetailScreen({
   return (
     <DetailScreen
       title={t('programs.detailTitle')}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
       actions={programDay && <ProgramOptionsButton programDay={programDay} />}
       footer={
         programDay ? (

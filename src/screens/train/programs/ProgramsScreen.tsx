@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/DetailScreen';
 import { ActiveProgramCard } from '@/components/program/ActiveProgramCard';
 import { PROGRAM_TEMPLATES } from '@/content/programs/programTemplates';
 import { useTodayProgramDay } from '@/hooks/useTodayProgramDay';
 import type { ScreenProps } from '@/navigation/routes';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { ProgramListCard } from './ProgramListCard';
 
@@ -12,11 +12,7 @@ export function ProgramsScreen({ navigation }: ScreenProps<'Programs'>): ReactEl
   const { t } = useTranslation();
   const programDay = useTodayProgramDay();
   return (
-    <DetailScreen
-      title={t('programs.title')}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
-    >
+    <DetailScreen title={t('programs.title')}>
       {programDay && (
         <>
           <ActiveProgramCard programDay={programDay} />

@@ -1,6 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/DetailScreen';
 import { PlanList } from '@/components/plan/PlanList';
 import { useDiscardPrompt } from '@/components/useDiscardPrompt';
 import { fromPlanItems, toPlanItems, type PlanItem } from '@/domain/planEditing';
@@ -11,7 +12,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import { formatPlanSummary } from '@/screens/train/formatPlanSummary';
 import { TextField } from '@/ui/inputs/TextField';
 import { ButtonRow } from '@/ui/layout/ButtonRow';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { useToast } from '@/ui/overlays/useToast';
 import { RoutineOptionsButton } from './RoutineOptionsButton';
 import { useRoutineActions } from './useRoutineActions';
@@ -19,7 +19,6 @@ import { useRoutineActions } from './useRoutineActions';
 const MAX_NAME_LENGTH = 60;
 
 export function RoutineEditorScreen({
-  navigation,
   route: { params },
 }: ScreenProps<'RoutineEditor'>): ReactElement {
   const { t } = useTranslation();
@@ -76,8 +75,6 @@ export function RoutineEditorScreen({
     <DetailScreen
       title={t(isNew ? 'train.routine.create' : 'train.routine.editTitle')}
       caption={isEmpty ? undefined : formatPlanSummary(items, getExercise)}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
       actions={
         !isNew && (
           <RoutineOptionsButton

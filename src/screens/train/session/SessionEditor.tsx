@@ -2,6 +2,7 @@ import Play from 'lucide-react-native/icons/play';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/DetailScreen';
 import { PlanList } from '@/components/plan/PlanList';
 import { useSave } from '@/components/useSave';
 import { fromPlanItems, toPlanItems, type PlanItem } from '@/domain/planEditing';
@@ -16,7 +17,6 @@ import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
 import { Banner } from '@/ui/Banner';
 import { IconButton } from '@/ui/IconButton';
 import { ButtonRow } from '@/ui/layout/ButtonRow';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { useToast } from '@/ui/overlays/useToast';
 import { SessionTimeCard } from './SessionTimeCard';
 
@@ -76,8 +76,6 @@ export function SessionEditor({
   return (
     <DetailScreen
       title={title}
-      backLabel={t('common.back')}
-      onBack={() => navigation.goBack()}
       actions={
         <IconButton
           icon={RefreshCw}

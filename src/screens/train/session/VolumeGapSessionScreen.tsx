@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DetailScreen } from '@/components/DetailScreen';
 import { MUSCLES } from '@/content/muscles';
 import type { MuscleId } from '@/domain/muscle';
 import { HIGH_READINESS_THRESHOLD } from '@/domain/readiness';
@@ -16,7 +17,6 @@ import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/navigation/routes';
 import { useBuilderContext } from '@/screens/train/useBuilderContext';
 import { EmptyState } from '@/ui/EmptyState';
-import { DetailScreen } from '@/ui/layout/DetailScreen';
 import { SessionEditor } from './SessionEditor';
 
 type NoSessionStateProps = { context: BuilderContext };
@@ -89,7 +89,7 @@ export function VolumeGapSessionScreen({
       initialSession={session}
     />
   ) : (
-    <DetailScreen title={title} backLabel={t('common.back')} onBack={() => navigation.goBack()}>
+    <DetailScreen title={title}>
       <NoSessionState context={context} />
     </DetailScreen>
   );
