@@ -1,7 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { DiscardDialog } from './DiscardDialog';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 
 type DiscardPrompt = {
   /** Render it in the screen. */
@@ -23,7 +23,7 @@ export function useDiscardPrompt(hasChanges: boolean): DiscardPrompt {
 
   return {
     discardDialog: (
-      <DiscardDialog
+      <DiscardChangesDialog
         visible={blockedAction !== undefined}
         onClose={() => setBlockedAction(undefined)}
         onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}

@@ -8,6 +8,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ExerciseSwapModal } from '@/components/exercise/ExerciseSwapModal';
+import { TextDialog } from '@/components/TextDialog';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { formatTarget, joinDetails } from '@/i18n/formatTraining';
@@ -19,7 +20,6 @@ import { Touchable } from '@/ui/Touchable';
 import { ExerciseHeading } from './ExerciseHeading';
 import { ExerciseNote } from './ExerciseNote';
 import { SetTable } from './SetTable';
-import { TextDialog } from './TextDialog';
 import { useExerciseActions } from './useExerciseActions';
 import type { ExerciseOutline } from './useExerciseOutline';
 

@@ -7,8 +7,8 @@ import {
   removeExercise,
   updateExercise,
 } from '@/domain/workoutEditing';
+import { useContentUndoToast } from './useContentUndoToast';
 import type { ExerciseOutline } from './useExerciseOutline';
-import { useUndoToast } from './useUndoToast';
 import { useWorkoutEditor } from './workoutEditor';
 
 type ExerciseActions = {
@@ -21,7 +21,7 @@ type ExerciseActions = {
 export function useExerciseActions({ id, exercise }: ExerciseOutline): ExerciseActions {
   const { t } = useTranslation();
   const editor = useWorkoutEditor();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useContentUndoToast();
 
   function swapFor(replacement: Exercise): void {
     const workoutExercise = findWorkoutExercise(editor.getContent(), id);

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { findSet, removeSet, restoreSet } from '@/domain/workoutEditing';
-import { useUndoToast } from './useUndoToast';
+import { useContentUndoToast } from './useContentUndoToast';
 import { useWorkoutEditor } from './workoutEditor';
 
 export function useRemoveSet(setId: string, setName: string): () => void {
   const { t } = useTranslation();
   const editor = useWorkoutEditor();
-  const showUndoToast = useUndoToast();
+  const showUndoToast = useContentUndoToast();
   return () => {
     const location = findSet(editor.getContent(), setId);
     if (location) {

@@ -14,8 +14,8 @@ import { layout, spacing } from '@/ui/theme/tokens';
 import { useTheme } from '@/ui/theme/useTheme';
 import { ClockControls } from './ClockControls';
 import { ClockHeader } from './ClockHeader';
-import { ExerciseCard } from './ExerciseCard';
 import { PhaseCountdown } from './PhaseCountdown';
+import { PhaseExerciseCard } from './PhaseExerciseCard';
 import { SaveFailure } from './SaveFailure';
 import { useCircuitLog } from './useCircuitLog';
 import { useClockExit } from './useClockExit';
@@ -81,7 +81,7 @@ export function HiitClockScreen({ route }: ScreenProps<'HiitClock'>): ReactEleme
       {phase && !hasSaveFailed && (
         <>
           <PhaseCountdown clock={clock} phase={phase} offsetMs={offsetMs} />
-          <ExerciseCard circuit={circuit} phase={phase} isCompact={isCompact} />
+          <PhaseExerciseCard circuit={circuit} phase={phase} isCompact={isCompact} />
           <ClockControls
             isPaused={isPaused}
             isCompact={isCompact}

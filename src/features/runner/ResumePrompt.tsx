@@ -6,7 +6,7 @@ import { getLastActivityTime } from '@/domain/workout';
 import { useApplication } from '@/hooks/useApplication';
 import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
 import { Dialog } from '@/ui/overlays/Dialog';
-import { DiscardDialog } from './ending/DiscardDialog';
+import { DiscardWorkoutDialog } from './ending/DiscardWorkoutDialog';
 import { useWorkoutEnding } from './ending/useWorkoutEnding';
 import { WorkoutOverview } from './ending/WorkoutOverview';
 import { formatIdleMessage } from './formatRunner';
@@ -55,7 +55,7 @@ export function ResumePrompt(): ReactElement | null {
         <WorkoutOverview workout={workout} variant="subtle" />
       </Dialog>
       {overlay === 'discard' && (
-        <DiscardDialog onConfirm={discardAndClose} onClose={closeOverlay} />
+        <DiscardWorkoutDialog onConfirm={discardAndClose} onClose={closeOverlay} />
       )}
     </>
   );

@@ -5,11 +5,11 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextDialog } from '@/components/workout-editor/TextDialog';
+import { TextDialog } from '@/components/TextDialog';
 import { useApplication } from '@/hooks/useApplication';
 import { IconButton } from '@/ui/IconButton';
 import { ActionSheet } from '@/ui/overlays/ActionSheet';
-import { DiscardDialog } from './ending/DiscardDialog';
+import { DiscardWorkoutDialog } from './ending/DiscardWorkoutDialog';
 import { useWorkoutEnding } from './ending/useWorkoutEnding';
 import { RestAlertsDialog } from './timers/RestAlertsDialog';
 
@@ -56,7 +56,7 @@ export function WorkoutMenu({ name, note }: WorkoutMenuProps): ReactElement {
       )}
       {overlay === 'alerts' && <RestAlertsDialog onClose={closeOverlay} />}
       {overlay === 'discard' && (
-        <DiscardDialog onConfirm={discardAndClose} onClose={closeOverlay} />
+        <DiscardWorkoutDialog onConfirm={discardAndClose} onClose={closeOverlay} />
       )}
     </>
   );

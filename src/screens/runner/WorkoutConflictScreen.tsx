@@ -5,7 +5,7 @@ import { finishWorkout } from '@/application/workoutLifecycle';
 import { useSave } from '@/components/useSave';
 import { hasDoneSets, isWorkoutIdle } from '@/domain/activeWorkout';
 import { getLastActivityTime } from '@/domain/workout';
-import { DiscardDialog } from '@/features/runner/ending/DiscardDialog';
+import { DiscardWorkoutDialog } from '@/features/runner/ending/DiscardWorkoutDialog';
 import { WorkoutOverview } from '@/features/runner/ending/WorkoutOverview';
 import { formatLeftOutSets } from '@/features/runner/formatRunner';
 import { useApplication } from '@/hooks/useApplication';
@@ -74,7 +74,7 @@ export function WorkoutConflictScreen({
       <WorkoutOverview workout={workout} variant="surface" />
       {leftOutMessage ? <Banner variant="info" message={leftOutMessage} /> : null}
       {isDiscarding && (
-        <DiscardDialog onConfirm={discardAndLaunch} onClose={() => setIsDiscarding(false)} />
+        <DiscardWorkoutDialog onConfirm={discardAndLaunch} onClose={() => setIsDiscarding(false)} />
       )}
     </ModalScreen>
   );

@@ -15,7 +15,7 @@ import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { TabScreen } from '@/ui/layout/TabScreen';
 import { EntryTiles } from './hub/EntryTiles';
-import { ProposalCard } from './hub/ProposalCard';
+import { ProposedSessionCard } from './hub/ProposedSessionCard';
 import { RoutinesSection } from './hub/RoutinesSection';
 
 export function TrainScreen(): ReactElement {
@@ -45,7 +45,7 @@ export function TrainScreen(): ReactElement {
         />
       }
     >
-      {hasProgramCard ? <TodayProgramCard /> : <ProposalCard />}
+      {hasProgramCard ? <TodayProgramCard /> : <ProposedSessionCard />}
       <EntryTiles />
       <RoutinesSection />
       <Button

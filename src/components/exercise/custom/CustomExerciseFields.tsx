@@ -7,9 +7,9 @@ import type { CustomExerciseDraft } from '@/domain/customExercise';
 import { EQUIPMENT, EXERCISE_TYPES, MEASUREMENTS } from '@/domain/exercise';
 import { INJURY_AREAS } from '@/domain/injury';
 import { MUSCLE_IDS, type MuscleId } from '@/domain/muscle';
+import { ChipGroup } from '@/ui/ChipGroup';
 import { TextField } from '@/ui/inputs/TextField';
 import { Text } from '@/ui/Text';
-import { ChipGroup } from './ChipGroup';
 
 type CustomExerciseFieldsProps = {
   control: Control<CustomExerciseDraft>;

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createCatalogDuplicateFinder, saveCustomExercise } from '@/application/customExercises';
-import { DiscardDialog } from '@/components/DiscardDialog';
+import { DiscardChangesDialog } from '@/components/DiscardChangesDialog';
 import { useSave } from '@/components/useSave';
 import {
   applyDraft,
@@ -88,7 +88,7 @@ export function CustomExerciseModal({
           hasHistory={hasHistory}
         />
       </ModalScreen>
-      <DiscardDialog
+      <DiscardChangesDialog
         visible={isConfirmingDiscard}
         onClose={() => setIsConfirmingDiscard(false)}
         onConfirm={onClose}

@@ -25,9 +25,9 @@ import { useToast } from '@/ui/overlays/useToast';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 import { layout, spacing } from '@/ui/theme/tokens';
-import { TargetDialog } from './TargetDialog';
 import { TargetRow } from './TargetRow';
 import { useTargetSummary } from './useTargetSummary';
+import { VolumeBandDialog } from './VolumeBandDialog';
 
 export function VolumeTargetsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -97,7 +97,7 @@ export function VolumeTargetsScreen(): ReactElement {
         )}
       />
       {selection === 'all' && (
-        <TargetDialog
+        <VolumeBandDialog
           title={t('volumeTargets.allMuscles')}
           band={findCommonBand(customTargets) ?? DEFAULT_VOLUME_BAND}
           onSave={band => saveBandOfAllMuscles(band, t('volumeTargets.allSavedToast'))}
@@ -105,7 +105,7 @@ export function VolumeTargetsScreen(): ReactElement {
         />
       )}
       {selection && selection !== 'all' && (
-        <TargetDialog
+        <VolumeBandDialog
           title={MUSCLES[selection].name}
           band={targets[selection]}
           onSave={band => saveBand([selection], band) && closeDialog()}

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
 
-type DiscardDialogProps = { visible: boolean; onClose: () => void; onConfirm: () => void };
+type DiscardChangesDialogProps = { visible: boolean; onClose: () => void; onConfirm: () => void };
 
-export function DiscardDialog(props: DiscardDialogProps): ReactElement {
+export function DiscardChangesDialog(props: DiscardChangesDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
     <ConfirmDialog

@@ -22,7 +22,7 @@ import { Text } from '@/ui/Text';
 const BODY_WIDTH_RATIO = 0.3;
 
 /** Proposes the most recovered focus, with the time and equipment of the last generated session. */
-export function ProposalCard(): ReactElement {
+export function ProposedSessionCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const context = useBuilderContext();

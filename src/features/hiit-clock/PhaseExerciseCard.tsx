@@ -42,10 +42,14 @@ function NextExerciseRow({ label, circuit, round, showsRest }: NextExerciseRowPr
   );
 }
 
-type ExerciseCardProps = { circuit: HiitCircuit; phase: HiitPhase; isCompact: boolean };
+type PhaseExerciseCardProps = { circuit: HiitCircuit; phase: HiitPhase; isCompact: boolean };
 
 /** During a rest it shows the coming exercise, so that the user can set up for it. */
-export function ExerciseCard({ circuit, phase, isCompact }: ExerciseCardProps): ReactElement {
+export function PhaseExerciseCard({
+  circuit,
+  phase,
+  isCompact,
+}: PhaseExerciseCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { getExercise } = useStoreValue('catalog');

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chip } from '@/ui/Chip';
-import { Row } from '@/ui/layout/Row';
-import { Stack } from '@/ui/layout/Stack';
-import { SectionHeader } from '@/ui/SectionHeader';
+import { Chip } from './Chip';
+import { Row } from './layout/Row';
+import { Stack } from './layout/Stack';
+import { SectionHeader } from './SectionHeader';
 
 type ChipGroupProps<Value> = {
   title: string;

@@ -10,7 +10,7 @@ import { NumberField } from '@/ui/inputs/NumberField';
 import { Row } from '@/ui/layout/Row';
 import { Dialog } from '@/ui/overlays/Dialog';
 
-type TargetDialogProps = {
+type VolumeBandDialogProps = {
   title: string;
   band: VolumeBand;
   onSave: (band: VolumeBand) => void;
@@ -19,7 +19,12 @@ type TargetDialogProps = {
 
 const rule = LIMITS.weeklySets;
 
-export function TargetDialog({ title, band, onSave, onClose }: TargetDialogProps): ReactElement {
+export function VolumeBandDialog({
+  title,
+  band,
+  onSave,
+  onClose,
+}: VolumeBandDialogProps): ReactElement {
   const { t } = useTranslation();
   const { control, formState, getValues, trigger } = useForm({
     mode: 'onChange',

@@ -7,23 +7,7 @@ import { useProgramActions } from '@/components/program/useProgramActions';
 import type { ProgramPosition } from '@/domain/workout';
 import type { TodayProgramDay } from '@/hooks/useTodayProgramDay';
 import { Button } from '@/ui/Button';
-import { ButtonRow } from '@/ui/layout/ButtonRow';
 import { spacing } from '@/ui/theme/tokens';
-
-type ActiveRunFooterProps = { programDay: TodayProgramDay };
-
-export function ActiveRunFooter({ programDay }: ActiveRunFooterProps): ReactElement {
-  const { t } = useTranslation();
-  const { startAction, skipDay } = useProgramActions(programDay);
-  return (
-    <ButtonRow
-      buttons={[
-        { label: t('programs.skipDay'), variant: 'secondary', onPress: skipDay },
-        { ...startAction, icon: Play, iconFilled: true },
-      ]}
-    />
-  );
-}
 
 type RepeatDayButtonProps = { programDay: TodayProgramDay; position: ProgramPosition };
 

@@ -4,7 +4,7 @@ import { useToast } from '@/ui/overlays/useToast';
 import { useWorkoutEditor } from './workoutEditor';
 
 /** Returns a function that shows `message` with an Undo action, which applies `undoEdit`. */
-export function useUndoToast(): (message: string, undoEdit: ContentEdit) => void {
+export function useContentUndoToast(): (message: string, undoEdit: ContentEdit) => void {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { updateContent } = useWorkoutEditor();

@@ -4,10 +4,13 @@ import { listSets } from '@/domain/workout';
 import { useActiveWorkout } from '@/features/runner/useActiveWorkout';
 import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
 
-type DiscardDialogProps = { onConfirm: () => void; onClose: () => void };
+type DiscardWorkoutDialogProps = { onConfirm: () => void; onClose: () => void };
 
 /** Visible while mounted. */
-export function DiscardDialog({ onConfirm, onClose }: DiscardDialogProps): ReactElement {
+export function DiscardWorkoutDialog({
+  onConfirm,
+  onClose,
+}: DiscardWorkoutDialogProps): ReactElement {
   const { t } = useTranslation();
   const doneCount = useActiveWorkout(workout => listSets(workout).filter(set => set.done).length);
   return (
