@@ -242,7 +242,7 @@ export const SQUATS: ExerciseDefinition[] = [
     injuryTags: ['knee', 'hip', 'ankle', 'lower-back'],
     steps: [
       'Lean into the back pad with your shoulders under the pads and your feet mid-platform.',
-      'Straighten your legs and release the handles.',
+      'Straighten your legs and release the safety catches.',
       'Slide down until your knees are deeply bent.',
       'Press back up, stopping just short of lockout.',
     ],
