@@ -9,7 +9,7 @@ type ToastOutlets = {
 
 export const ToastOutletContext = createContext<ToastOutlets | undefined>(undefined);
 
-/** Shows the toast inside the topmost Modal, which would otherwise cover it. Render it last. */
+/** The last child of a Modal, which on Android is a separate window that covers the root's toast. */
 export function ToastOutlet(): ReactNode {
   const outletId = useId();
   const { addOutlet, topOutletId, toastView } = useContext(ToastOutletContext) ?? {};

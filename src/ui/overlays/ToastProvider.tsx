@@ -38,23 +38,22 @@ export function ToastProvider({ children }: ToastProviderProps): ReactElement {
     toast?.onAction?.();
   }
 
-  const content = toast && <Toast {...toast} onAction={handleAction} />;
+  const toastView = toast && <Toast {...toast} onAction={handleAction} />;
   // iOS presents modal screens above the root view, so the toast attaches to the window.
-  const toastView =
-    content && Platform.OS === 'ios' ? (
-      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
-        {content}
-      </FullWindowOverlay>
-    ) : (
-      content
-    );
-  const topOutletId = outletIds.at(-1);
+  const isOnWindow = Platform.OS === 'ios';
+  const topOutletId = isOnWindow ? undefined : outletIds.at(-1);
   return (
     <ToastContext value={toastApi}>
       <ToastOutletContext value={{ addOutlet, topOutletId, toastView }}>
         {children}
       </ToastOutletContext>
-      {topOutletId === undefined && toastView}
+      {toastView && isOnWindow ? (
+        <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+          {toastView}
+        </FullWindowOverlay>
+      ) : (
+        topOutletId === undefined && toastView
+      )}
     </ToastContext>
   );
 }
