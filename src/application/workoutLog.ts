@@ -2,8 +2,9 @@ import type { WorkoutHistory } from '@/data/history/workoutHistory';
 import { getWeekRange, type DateRange, type LocalDate } from '@/domain/calendar';
 import { groupBy, sumBy } from '@/domain/collections';
 import type { ExerciseLookup } from '@/domain/exercise';
+import type { PersonalRecord } from '@/domain/records';
 import type { FinishedWorkout } from '@/domain/workout';
-import { computeWorkoutTotals, type WorkoutTotals } from '@/domain/workoutTotals';
+import { computeWorkoutTotals, listWorkedMuscles, type WorkedMuscle, type WorkoutTotals } from '@/domain/workoutTotals';
 
 const LOG_PAGE_SIZE = 30;
 
@@ -20,6 +21,13 @@ export type LogSection = {
 };
 
 export type LogPages = { sections: LogSection[]; hasNextPage: boolean };
+
+export type WorkoutReport = {
+  workout: FinishedWorkout;
+  totals: WorkoutTotals;
+  records: PersonalRecord[];
+  muscles: WorkedMuscle[];
+};
 
 function createSection(
   { history, getExercise }: LogSources,
@@ -67,4 +75,20 @@ export function readLogDay(sources: LogSources, date: LocalDate): LogPages {
 /** Returns the dates in `range` that have a workout. Reads no workout. */
 export function listTrainedDates(history: WorkoutHistory, range: DateRange): LocalDate[] {
   return history.listReferencesInRange(range).map(reference => reference.localDate);
+}
+
+/** Returns undefined when no workout has `workoutId`. */
+export function readWorkoutReport(
+  { history, getExercise }: LogSources,
+  workoutId: string,
+): WorkoutReport | undefined {
+  const workout = history.findWorkout(workoutId);
+  return (
+    workout && {
+      workout,
+      totals: computeWorkoutTotals(workout, getExercise),
+      records: history.listWorkoutRecords(workout),
+      muscles: listWorkedMuscles(workout, getExercise),
+    }
+  );
 }

@@ -5,6 +5,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { WorkoutReport } from '@/application/workoutLog';
 import { DetailScreen } from '@/components/DetailScreen';
 import { useSave } from '@/components/useSave';
 import { groupSupersets } from '@/domain/supersets';
@@ -23,7 +24,7 @@ import { LoggedExerciseCard } from './components/LoggedExerciseCard';
 import { MissingWorkoutScreen } from './components/MissingWorkoutScreen';
 import { MusclesWorkedCard } from './components/MusclesWorkedCard';
 import { NoteCard } from './components/NoteCard';
-import { useWorkoutReport, type WorkoutReport } from './useWorkoutReport';
+import { useWorkoutReport } from './useWorkoutReport';
 
 export function WorkoutDetailScreen({
   route,
