@@ -60,7 +60,9 @@ export function getRecordValues(set: SetEntry, measurement: Measurement): Record
     return { maxReps: set.reps };
   }
   const e1rm = estimateOneRepMax(set.weightKg, set.reps);
-  return { ...(e1rm !== undefined && { e1rm }), maxWeight: set.weightKg, maxReps: set.reps };
+  return e1rm === undefined
+    ? { maxWeight: set.weightKg, maxReps: set.reps }
+    : { e1rm, maxWeight: set.weightKg, maxReps: set.reps };
 }
 
 /** A tie is no record, and any value exceeds an absent one. */

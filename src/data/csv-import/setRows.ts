@@ -75,8 +75,10 @@ export function readSetRow(reader: RowReader, headerUnit: WeightUnit | undefined
     setType === undefined && reader.describeCell('setType'),
     rpe === undefined && reader.describeCell('rpe'),
   ];
+  const { kind, technique } = setType ?? WORKING_SET;
   return {
-    ...(setType ?? WORKING_SET),
+    kind,
+    technique,
     line: reader.line,
     weight: reader.readNumber('weight'),
     unit: readUnit(reader, headerUnit),

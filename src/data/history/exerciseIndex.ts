@@ -22,8 +22,11 @@ import { updateRecordIndex } from './recordIndex';
 
 function createPerformance(workout: FinishedWorkout, exercise: Exercise): Performance {
   const sets = listExerciseSets(workout, exercise.id);
+  const { workoutId, localDate, startedAt } = getWorkoutReference(workout);
   return {
-    ...getWorkoutReference(workout),
+    workoutId,
+    localDate,
+    startedAt,
     hardSetCount: countHardSets(sets),
     volumeKg: computeVolumeKg(sets, exercise.measurement),
     bestValues: findBestValues(sets, exercise.measurement),
