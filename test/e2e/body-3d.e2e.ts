@@ -76,3 +76,13 @@ test('without WebGL the Map says so and returns to the front view', async ({ pag
   await expect(page.getByText(/The 3D body couldn’t be shown/)).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Front' })).toBeChecked();
 });
+
+test('draws the model on an engine with no FinalizationRegistry', async ({ page }) => {
+  await page.addInitScript(() => delete globalThis.FinalizationRegistry);
+  const readDrawCallCount = await countDrawCalls(page);
+  await openPreview(page, ['no-map-hint']);
+
+  await openBodyViewer(page);
+
+  await expect.poll(readDrawCallCount).toBeGreaterThan(0);
+});

@@ -2,6 +2,7 @@ import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { WebGLRenderer } from 'three';
 import type { BodyModel } from './bodyModel';
 import { createBodyScene, type BodyAppearance } from './bodyScene';
+import { polyfillFinalizationRegistry } from './finalizationRegistry';
 import type { Orbit } from './orbit';
 import { createOrbitCamera } from './orbitCamera';
 
@@ -24,6 +25,7 @@ function createCanvasStub(gl: ExpoWebGLRenderingContext): HTMLCanvasElement {
 }
 
 export function createBodyRenderer(gl: ExpoWebGLRenderingContext, model: BodyModel): BodyRenderer {
+  polyfillFinalizationRegistry();
   const canvas = createCanvasStub(gl);
   const renderer = new WebGLRenderer({ context: gl, canvas });
   // By default three logs the error and shows an empty view.
