@@ -34,6 +34,7 @@ export default defineConfig({
     },
   },
   projects: [
+    { name: 'benchmarks', testDir: 'benchmarks/screens', testMatch: '*.bench.ts' },
     { name: 'e2e', testDir: 'test/e2e', testMatch: '*.e2e.ts' },
     {
       name: 'screenshots',

@@ -3,17 +3,27 @@ import { createApp } from '@/root/createApp';
 import { browserFileDialogs } from './fakes/browserFileDialogs';
 import { persistInLocalStorage } from './fakes/fakeKeyValueStore';
 import { createFakeServices } from './fakes/fakeServices';
+import { createFakeStorage, type StoredData } from './fakes/fakeStorage';
 import { fetchBodyModel } from './fakes/fetchBodyModel';
 import { applyScenarios } from './scenarios/applyScenarios';
+
+declare global {
+  /** The screen benchmark defines this before the page loads, so that seeding is not launch time. */
+  var seededData: StoredData | undefined;
+}
 
 const scenarioNames =
   new URLSearchParams(globalThis.location?.search).get('scenario') ??
   (process.env.EXPO_PUBLIC_SCENARIO as string | undefined);
-const services = createFakeServices({ readBodyModel: fetchBodyModel });
+const { seededData } = globalThis;
+const services = createFakeServices({
+  readBodyModel: fetchBodyModel,
+  ...(seededData && createFakeStorage(seededData)),
+});
 
 if (scenarioNames) {
   applyScenarios(scenarioNames.split(','), services);
-} else if ('localStorage' in globalThis) {
+} else if (!seededData && 'localStorage' in globalThis) {
   persistInLocalStorage(services.keyValueStore);
 }
 

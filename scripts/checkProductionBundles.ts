@@ -53,7 +53,10 @@ function checkBundle(platform: Platform, { bundle, assets }: PlatformFiles): voi
     [],
     `the ${platform} bundle must hold no module of dev/, test/ or benchmarks/`,
   );
-  assert.ok(bundleMb <= MAX_BUNDLE_MB, `the ${platform} bundle must be at most ${MAX_BUNDLE_MB} MB`);
+  assert.ok(
+    bundleMb <= MAX_BUNDLE_MB,
+    `the ${platform} bundle must be at most ${MAX_BUNDLE_MB} MB`,
+  );
 }
 
 exportBundles();

@@ -4,7 +4,12 @@ import { groupBy, sumBy } from '@/domain/collections';
 import type { ExerciseLookup } from '@/domain/exercise';
 import type { PersonalRecord } from '@/domain/records';
 import type { FinishedWorkout } from '@/domain/workout';
-import { computeWorkoutTotals, listWorkedMuscles, type WorkedMuscle, type WorkoutTotals } from '@/domain/workoutTotals';
+import {
+  computeWorkoutTotals,
+  listWorkedMuscles,
+  type WorkedMuscle,
+  type WorkoutTotals,
+} from '@/domain/workoutTotals';
 
 const LOG_PAGE_SIZE = 30;
 

@@ -23,17 +23,23 @@ function deferMediaListenerRemoval() {
   };
 }
 
-/** Opens the exported preview from disk, with the scenarios of dev/scenarios that are named. */
-export async function openPreview(page: Page, scenarios: readonly string[] = []) {
+/** Serves the exported preview from disk, and returns its URL. */
+export async function servePreview(page: Page) {
   await page.route(`${PREVIEW_ORIGIN}/**`, route => {
     const { pathname } = new URL(route.request().url());
     const file = pathname === '/' ? 'index.html' : decodeURIComponent(pathname);
     return route.fulfill({ path: path.join(PREVIEW_DIRECTORY, file) });
   });
+  return `${PREVIEW_ORIGIN}/`;
+}
+
+/** Opens the exported preview, with the scenarios of dev/scenarios that are named. */
+export async function openPreview(page: Page, scenarios: readonly string[] = []) {
+  const previewUrl = await servePreview(page);
   await page.addInitScript(deferMediaListenerRemoval);
   await page.clock.setSystemTime(PREVIEW_TIME);
   await setSafeAreaInsets(page, { top: 47, bottom: 34 });
-  await page.goto(`${PREVIEW_ORIGIN}/?scenario=${scenarios.join(',')}`);
+  await page.goto(`${previewUrl}?scenario=${scenarios.join(',')}`);
 }
 
 /** Screens below the current one stay in the document, so this takes the last match. */
