@@ -1,8 +1,10 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const productionConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.join(__dirname, '..')];
-config.resolver.assetExts.push('glb');
+config.resolver.assetExts = productionConfig.resolver.assetExts;
+config.transformer.getTransformOptions = productionConfig.transformer.getTransformOptions;
 
 module.exports = config;

@@ -28,10 +28,10 @@ export function MainTabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
       <Tab.Screen name="Map" component={MapScreen} />
-      <Tab.Screen name="Train" component={TrainScreen} />
-      <Tab.Screen name="Log" component={LogScreen} />
-      <Tab.Screen name="Progress" component={ProgressScreen} />
-      <Tab.Screen name="Me" component={MeScreen} />
+      <Tab.Screen name="Train" getComponent={() => TrainScreen} />
+      <Tab.Screen name="Log" getComponent={() => LogScreen} />
+      <Tab.Screen name="Progress" getComponent={() => ProgressScreen} />
+      <Tab.Screen name="Me" getComponent={() => MeScreen} />
     </Tab.Navigator>
   );
 }

@@ -43,6 +43,7 @@ function renderScreenLayout({ children }: { children: ReactElement }): ReactElem
   return Platform.OS === 'ios' ? <SafeAreaProvider>{children}</SafeAreaProvider> : children;
 }
 
+/** With the inline requires of metro.config.js, `getComponent` evaluates a screen when it opens. */
 export function RootNavigator(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const pageAnimation = isMotionReduced ? 'fade' : 'slide_from_right';
@@ -62,72 +63,72 @@ export function RootNavigator(): ReactElement {
       {/* Map */}
       <Stack.Screen
         name="Muscle"
-        component={MuscleScreen}
+        getComponent={() => MuscleScreen}
         options={{ presentation: 'transparentModal', animation: 'fade' }}
       />
 
       {/* Library */}
-      <Stack.Screen name="Library" component={LibraryScreen} />
-      <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
-      <Stack.Screen name="ExerciseHistory" component={ExerciseHistoryScreen} />
+      <Stack.Screen name="Library" getComponent={() => LibraryScreen} />
+      <Stack.Screen name="ExerciseDetail" getComponent={() => ExerciseDetailScreen} />
+      <Stack.Screen name="ExerciseHistory" getComponent={() => ExerciseHistoryScreen} />
 
       {/* Session builder and routines */}
-      <Stack.Screen name="SessionBuilder" component={SessionBuilderScreen} />
-      <Stack.Screen name="GeneratedSession" component={GeneratedSessionScreen} />
-      <Stack.Screen name="VolumeGapSession" component={VolumeGapSessionScreen} />
-      <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
+      <Stack.Screen name="SessionBuilder" getComponent={() => SessionBuilderScreen} />
+      <Stack.Screen name="GeneratedSession" getComponent={() => GeneratedSessionScreen} />
+      <Stack.Screen name="VolumeGapSession" getComponent={() => VolumeGapSessionScreen} />
+      <Stack.Screen name="RoutineEditor" getComponent={() => RoutineEditorScreen} />
 
       {/* Programs and HIIT */}
-      <Stack.Screen name="Programs" component={ProgramsScreen} />
-      <Stack.Screen name="ProgramDetail" component={ProgramDetailScreen} />
-      <Stack.Screen name="HiitCircuits" component={HiitCircuitsScreen} />
-      <Stack.Screen name="HiitCircuitEditor" component={HiitCircuitEditorScreen} />
+      <Stack.Screen name="Programs" getComponent={() => ProgramsScreen} />
+      <Stack.Screen name="ProgramDetail" getComponent={() => ProgramDetailScreen} />
+      <Stack.Screen name="HiitCircuits" getComponent={() => HiitCircuitsScreen} />
+      <Stack.Screen name="HiitCircuitEditor" getComponent={() => HiitCircuitEditorScreen} />
       <Stack.Screen
         name="HiitClock"
-        component={HiitClockScreen}
+        getComponent={() => HiitClockScreen}
         options={{ animation: sheetAnimation, gestureEnabled: false }}
       />
 
       {/* Runner */}
       <Stack.Screen
         name="Runner"
-        component={RunnerScreen}
+        getComponent={() => RunnerScreen}
         options={{ animation: sheetAnimation }}
       />
       <Stack.Screen
         name="WorkoutConflict"
-        component={WorkoutConflictScreen}
+        getComponent={() => WorkoutConflictScreen}
         options={{ presentation: 'modal', animation: sheetAnimation }}
       />
 
       {/* Log */}
       <Stack.Screen
         name="WorkoutSummary"
-        component={WorkoutSummaryScreen}
+        getComponent={() => WorkoutSummaryScreen}
         options={{ animation: 'fade' }}
       />
-      <Stack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} />
-      <Stack.Screen name="WorkoutEditor" component={WorkoutEditorScreen} />
+      <Stack.Screen name="WorkoutDetail" getComponent={() => WorkoutDetailScreen} />
+      <Stack.Screen name="WorkoutEditor" getComponent={() => WorkoutEditorScreen} />
 
       {/* Progress */}
-      <Stack.Screen name="Calculations" component={CalculationsScreen} />
-      <Stack.Screen name="ExerciseProgress" component={ExerciseProgressScreen} />
-      <Stack.Screen name="HealthTrends" component={HealthTrendsScreen} />
-      <Stack.Screen name="Records" component={RecordsScreen} />
-      <Stack.Screen name="WeeklyVolume" component={WeeklyVolumeScreen} />
+      <Stack.Screen name="Calculations" getComponent={() => CalculationsScreen} />
+      <Stack.Screen name="ExerciseProgress" getComponent={() => ExerciseProgressScreen} />
+      <Stack.Screen name="HealthTrends" getComponent={() => HealthTrendsScreen} />
+      <Stack.Screen name="Records" getComponent={() => RecordsScreen} />
+      <Stack.Screen name="WeeklyVolume" getComponent={() => WeeklyVolumeScreen} />
 
       {/* Me */}
-      <Stack.Screen name="HealthSamples" component={HealthSamplesScreen} />
-      <Stack.Screen name="VolumeTargets" component={VolumeTargetsScreen} />
-      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="HealthSamples" getComponent={() => HealthSamplesScreen} />
+      <Stack.Screen name="VolumeTargets" getComponent={() => VolumeTargetsScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       <Stack.Group screenOptions={{ presentation: 'modal', animation: sheetAnimation }}>
-        <Stack.Screen name="SampleEditor" component={SampleEditorScreen} />
-        <Stack.Screen name="InjuryEditor" component={InjuryEditorScreen} />
+        <Stack.Screen name="SampleEditor" getComponent={() => SampleEditorScreen} />
+        <Stack.Screen name="InjuryEditor" getComponent={() => InjuryEditorScreen} />
       </Stack.Group>
 
       {/* Import and restore */}
-      <Stack.Screen name="ImportWorkouts" component={ImportScreen} />
-      <Stack.Screen name="RestoreBackup" component={RestoreScreen} />
+      <Stack.Screen name="ImportWorkouts" getComponent={() => ImportScreen} />
+      <Stack.Screen name="RestoreBackup" getComponent={() => RestoreScreen} />
     </Stack.Navigator>
   );
 }
