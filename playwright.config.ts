@@ -23,7 +23,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     launchOptions: {
-      executablePath: (process.env.CHROMIUM_PATH as string | undefined) ?? findChromium(),
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
       // Software WebGL, for machines with no GPU. Pages draw faster without it.
       args: [
         '--use-angle=swiftshader',

@@ -14,7 +14,7 @@ declare global {
 
 const scenarioNames =
   new URLSearchParams(globalThis.location?.search).get('scenario') ??
-  (process.env.EXPO_PUBLIC_SCENARIO as string | undefined);
+  process.env.EXPO_PUBLIC_SCENARIO;
 const { seededData } = globalThis;
 const services = createFakeServices({
   readBodyModel: fetchBodyModel,
