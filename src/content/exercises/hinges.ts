@@ -331,10 +331,10 @@ export const HINGES: ExerciseDefinition[] = [
     },
     injuryTags: ['lower-back', 'hip', 'knee'],
     steps: [
-      'Stand hip-width apart with a dumbbell hanging at each side.',
+      'Hold a dumbbell beside each thigh, palms facing in.',
       'Push your hips back and bend your knees.',
       'Lower the weights beside your shins, as far as your back stays flat.',
-      'Push the floor away to stand.',
+      'Drive through your feet and bring your hips forward.',
     ],
     cues: ['Hips higher than your knees', 'Finish tall, not tilted'],
     mistakes: ['Stooping with straight legs', 'Looking at your feet'],
