@@ -4,7 +4,13 @@ export const CHEST_FLYS: ExerciseDefinition[] = [
   {
     id: 'dumbbell-fly',
     name: 'Dumbbell fly',
-    aliases: ['Chest Fly (Dumbbell)', 'Flat Dumbbell Fly', 'Chest Fly', 'Dumbbell Pec Fly'],
+    aliases: [
+      'Chest Fly (Dumbbell)',
+      'Flat Dumbbell Fly',
+      'Chest Fly',
+      'Dumbbell Pec Fly',
+      'Dumbbell Bench Fly',
+    ],
     type: 'isolation',
     equipment: ['dumbbell'],
     movementPattern: 'chest-fly',

@@ -301,6 +301,7 @@ export const CHEST_PRESSES: ExerciseDefinition[] = [
       'Decline Chest Press (Machine)',
       'Iso-Lateral Decline Press (Machine)',
       'Decline Hammer Strength Chest Press',
+      'Decline Chest Press',
     ],
     type: 'compound',
     equipment: ['machine'],

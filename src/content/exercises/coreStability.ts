@@ -4,7 +4,14 @@ export const CORE_STABILITY: ExerciseDefinition[] = [
   {
     id: 'plank',
     name: 'Plank',
-    aliases: ['Front Plank', 'Forearm Plank', 'Elbow Plank', 'Plank (Weighted)', 'Plank Hold'],
+    aliases: [
+      'Front Plank',
+      'Forearm Plank',
+      'Elbow Plank',
+      'Plank (Weighted)',
+      'Plank Hold',
+      'Low Plank',
+    ],
     type: 'accessory',
     equipment: ['bodyweight'],
     movementPattern: 'trunk-stability',

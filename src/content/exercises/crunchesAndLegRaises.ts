@@ -168,7 +168,13 @@ export const CRUNCHES_AND_LEG_RAISES: ExerciseDefinition[] = [
   {
     id: 'captains-chair-knee-raise',
     name: "Captain's chair knee raise",
-    aliases: ['Knee Raise Parallel Bars', 'Vertical Knee Raise', 'Knee Raise'],
+    aliases: [
+      'Knee Raise Parallel Bars',
+      'Vertical Knee Raise',
+      'Knee Raise',
+      'Leg Raise Parallel Bars',
+      'Leg Raise (Elbows)',
+    ],
     type: 'accessory',
     equipment: ['bodyweight'],
     movementPattern: 'trunk-flexion',

@@ -63,6 +63,7 @@ export const CURLS: ExerciseDefinition[] = [
       'Alternating Hammer Curl',
       'Seated Hammer Curl',
       'Hammer Bicep Curl',
+      'Cross Chest Hammer Curl',
     ],
     type: 'isolation',
     equipment: ['dumbbell'],

@@ -9,6 +9,7 @@ export const FOREARMS_AND_CARRIES: ExerciseDefinition[] = [
       'Seated Palms Up Wrist Curl',
       'Wrist Curl',
       'Seated Wrist Curl (Dumbbell)',
+      'Palm Up Wrist Curl',
     ],
     type: 'isolation',
     equipment: ['dumbbell'],

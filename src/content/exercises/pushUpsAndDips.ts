@@ -36,6 +36,7 @@ export const PUSH_UPS_AND_DIPS: ExerciseDefinition[] = [
       'Weighted Dip',
       'Parallel Bar Dip',
       'Dips (Bodyweight)',
+      'Bar Dip',
     ],
     type: 'compound',
     equipment: ['bodyweight'],

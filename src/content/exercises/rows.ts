@@ -38,6 +38,7 @@ export const ROWS: ExerciseDefinition[] = [
       'One Arm Row',
       'Single Arm Bent Over Row',
       'Kroc Row',
+      'Kneeling Dumbbell Row',
     ],
     type: 'compound',
     equipment: ['dumbbell'],

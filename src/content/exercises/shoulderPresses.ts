@@ -16,6 +16,7 @@ export const SHOULDER_PRESSES: ExerciseDefinition[] = [
       'Standing Overhead Press',
       'Standing Barbell Shoulder Press',
       'Strict Military Press',
+      'Standing Military Press',
     ],
     type: 'compound',
     equipment: ['barbell'],

@@ -79,6 +79,7 @@ export const VERTICAL_PULLS: ExerciseDefinition[] = [
       'Cable Pulldown',
       'Lateral Pulldown',
       'Lat Pulldown (Handles)',
+      'Wide Lat Pulldown',
     ],
     type: 'compound',
     equipment: ['cable'],
