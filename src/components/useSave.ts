@@ -9,9 +9,11 @@ import { useToast } from '@/ui/overlays/useToast';
  */
 export function useSave(): (write: () => void) => boolean {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
   return useCallback(
     write => {
+      // A pending undo restores older values, so it would overwrite this write.
+      hideToast();
       try {
         write();
         return true;
@@ -23,6 +25,6 @@ export function useSave(): (write: () => void) => boolean {
         return false;
       }
     },
-    [showToast, t],
+    [showToast, hideToast, t],
   );
 }

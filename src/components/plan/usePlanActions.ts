@@ -1,6 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
+import { useScreenUndoToast } from '@/components/useUndoToast';
 import { upsertById } from '@/domain/collections';
 import type { Exercise } from '@/domain/exercise';
 import {
@@ -16,7 +17,6 @@ import { planExercise } from '@/domain/workoutPlan';
 import { useApplication } from '@/hooks/useApplication';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import type { SheetAction } from '@/ui/overlays/ActionSheet';
-import { useToast } from '@/ui/overlays/useToast';
 import type { Targets } from './TargetsDialog';
 
 export type UpdatePlanItems = (update: (items: readonly PlanItem[]) => readonly PlanItem[]) => void;
@@ -33,7 +33,7 @@ type PlanActions = {
 
 export function usePlanActions(items: readonly PlanItem[], onChange: UpdatePlanItems): PlanActions {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const showUndoToast = useScreenUndoToast();
   const { createId } = useApplication().services;
   const { getExercise } = useStoreValue('catalog');
 
@@ -53,17 +53,14 @@ export function usePlanActions(items: readonly PlanItem[], onChange: UpdatePlanI
   function removeItem(item: PlanItem) {
     const remainingItems = removePlanItem(items, item.id);
     onChange(() => remainingItems);
-    showToast({
-      message: t('train.plan.removed', { name: getExercise(item.exerciseId).name }),
-      actionLabel: t('common.undo'),
-      // Restoring `items` also restores a dissolved superset, but would drop any later edit.
-      onAction: () =>
-        onChange(currentItems =>
-          currentItems === remainingItems
-            ? items
-            : insertPlanItem(currentItems, items.indexOf(item), item),
-        ),
-    });
+    // Restoring `items` also restores a dissolved superset, but would drop any later edit.
+    showUndoToast(t('train.plan.removed', { name: getExercise(item.exerciseId).name }), () =>
+      onChange(currentItems =>
+        currentItems === remainingItems
+          ? items
+          : insertPlanItem(currentItems, items.indexOf(item), item),
+      ),
+    );
   }
 
   return {

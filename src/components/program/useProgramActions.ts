@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { skipProgramDay } from '@/application/programRuns';
 import { useSave } from '@/components/useSave';
+import { useUndoToast } from '@/components/useUndoToast';
 import { isCurrentDayWorkout, planProgramDay } from '@/domain/programRun';
 import type { ProgramPosition } from '@/domain/workout';
 import { useApplication } from '@/hooks/useApplication';
 import { useStoreSelector } from '@/hooks/useStoreValue';
 import type { TodayProgramDay } from '@/hooks/useTodayProgramDay';
 import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
-import { useToast } from '@/ui/overlays/useToast';
 
 type ProgramActions = {
   /** Starts the current day, or resumes it when it is the workout in progress. */
@@ -21,7 +21,7 @@ export function useProgramActions(programDay: TodayProgramDay): ProgramActions {
   const { t } = useTranslation();
   const application = useApplication();
   const { launchWorkout, openRunner } = useWorkoutLauncher();
-  const { showToast } = useToast();
+  const showUndoToast = useUndoToast();
   const save = useSave();
   const isInProgress = useStoreSelector(
     'activeWorkout',
@@ -31,11 +31,7 @@ export function useProgramActions(programDay: TodayProgramDay): ProgramActions {
   function skipDay(): void {
     save(() => {
       const undoSkip = skipProgramDay(application, run);
-      showToast({
-        message: t('programs.skipped', { name: day.name }),
-        actionLabel: t('common.undo'),
-        onAction: () => save(undoSkip),
-      });
+      showUndoToast(t('programs.skipped', { name: day.name }), undoSkip);
     });
   }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useScreenUndoToast } from '@/components/useUndoToast';
 import type { Exercise } from '@/domain/exercise';
 import {
   findWorkoutExercise,
@@ -7,7 +8,6 @@ import {
   removeExercise,
   updateExercise,
 } from '@/domain/workoutEditing';
-import { useContentUndoToast } from './useContentUndoToast';
 import type { ExerciseOutline } from './useExerciseOutline';
 import { useWorkoutEditor } from './workoutEditor';
 
@@ -21,7 +21,7 @@ type ExerciseActions = {
 export function useExerciseActions({ id, exercise }: ExerciseOutline): ExerciseActions {
   const { t } = useTranslation();
   const editor = useWorkoutEditor();
-  const showUndoToast = useContentUndoToast();
+  const showUndoToast = useScreenUndoToast();
 
   function swapFor(replacement: Exercise): void {
     const workoutExercise = findWorkoutExercise(editor.getContent(), id);
@@ -34,8 +34,10 @@ export function useExerciseActions({ id, exercise }: ExerciseOutline): ExerciseA
     const { exercises } = editor.getContent();
     const index = exercises.findIndex(item => item.id === id);
     editor.updateContent(content => removeExercise(content, id));
-    showUndoToast(t('workoutEditor.removed', { name: exercise.name }), content =>
-      insertExercises(content, index, exercises.slice(index, index + 1)),
+    showUndoToast(t('workoutEditor.removed', { name: exercise.name }), () =>
+      editor.updateContent(content =>
+        insertExercises(content, index, exercises.slice(index, index + 1)),
+      ),
     );
   }
 

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { WorkoutReport } from '@/application/workoutLog';
 import { DetailScreen } from '@/components/DetailScreen';
 import { useSave } from '@/components/useSave';
+import { useUndoToast } from '@/components/useUndoToast';
 import { groupSupersets } from '@/domain/supersets';
 import { toPlannedExercises } from '@/domain/workoutPlan';
 import { useStoreValue } from '@/hooks/useStoreValue';
@@ -18,7 +19,6 @@ import type { ScreenProps } from '@/navigation/routes';
 import { IconButton } from '@/ui/IconButton';
 import { ButtonRow } from '@/ui/layout/ButtonRow';
 import { ActionSheet } from '@/ui/overlays/ActionSheet';
-import { useToast } from '@/ui/overlays/useToast';
 import { FiguresCard } from './components/FiguresCard';
 import { LoggedExerciseCard } from './components/LoggedExerciseCard';
 import { MissingWorkoutScreen } from './components/MissingWorkoutScreen';
@@ -34,7 +34,7 @@ export function WorkoutDetailScreen({
   const today = useToday();
   const history = useStoreValue('history');
   const save = useSave();
-  const { showToast } = useToast();
+  const showUndoToast = useUndoToast();
   const { launchWorkout } = useWorkoutLauncher();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   // Keeps the content of a deleted workout on screen during the closing transition.
@@ -61,11 +61,7 @@ export function WorkoutDetailScreen({
     if (save(() => history.removeWorkouts([workout.id]))) {
       setDeletedReport(report);
       navigation.goBack();
-      showToast({
-        message: t('log.detail.deleted'),
-        actionLabel: t('common.undo'),
-        onAction: () => save(() => history.saveWorkouts([workout])),
-      });
+      showUndoToast(t('log.detail.deleted'), () => history.saveWorkouts([workout]));
     }
   }
 

@@ -19,7 +19,14 @@ type ToastProviderProps = { children: ReactNode };
 /** Belongs inside the safe-area provider and around the navigator. */
 export function ToastProvider({ children }: ToastProviderProps): ReactElement {
   const [toast, setToast] = useState<ToastOptions>();
-  const toastApi = useMemo(() => ({ showToast: setToast }), []);
+  const toastApi = useMemo(
+    () => ({
+      showToast: setToast,
+      hideToast: (options?: ToastOptions) =>
+        setToast(current => (options && options !== current ? current : undefined)),
+    }),
+    [],
+  );
   const [outletIds, setOutletIds] = useState<readonly string[]>([]);
   const addOutlet = useCallback((outletId: string) => {
     setOutletIds(ids => [...ids, outletId]);

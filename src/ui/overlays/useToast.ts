@@ -9,6 +9,8 @@ export type ToastOptions = {
 type ToastApi = {
   /** Shows a toast for 5 s, in place of the current one. */
   showToast: (options: ToastOptions) => void;
+  /** Hides the current toast. With `options`, only if it is still the one that they showed. */
+  hideToast: (options?: ToastOptions) => void;
 };
 
 export const ToastContext = createContext<ToastApi | undefined>(undefined);

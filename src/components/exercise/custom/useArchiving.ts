@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { saveCustomExercise } from '@/application/customExercises';
 import { useSave } from '@/components/useSave';
+import { useUndoToast } from '@/components/useUndoToast';
 import type { Exercise } from '@/domain/exercise';
 import { useApplication } from '@/hooks/useApplication';
 import { useToast } from '@/ui/overlays/useToast';
@@ -15,26 +16,18 @@ export function useArchiving(): Archiving {
   const application = useApplication();
   const save = useSave();
   const { showToast } = useToast();
+  const showUndoToast = useUndoToast();
 
-  // Reads the stored exercise, which may have been edited or removed since the undo was offered.
-  function setArchived(exerciseId: string, isArchived: boolean): boolean {
-    const stored = application.stores.customExercises
-      .getValue()
-      .find(({ id }) => id === exerciseId);
-    return !!stored && save(() => saveCustomExercise(application, { ...stored, isArchived }));
-  }
+  const saveArchived = (exercise: Exercise, isArchived: boolean) =>
+    save(() => saveCustomExercise(application, { ...exercise, isArchived }));
 
   return {
-    archiveExercise({ id }) {
-      if (!setArchived(id, true)) return;
-      showToast({
-        message: t('customExercise.archived'),
-        actionLabel: t('common.undo'),
-        onAction: () => setArchived(id, false),
-      });
+    archiveExercise(exercise) {
+      if (!saveArchived(exercise, true)) return;
+      showUndoToast(t('customExercise.archived'), () => saveCustomExercise(application, exercise));
     },
-    restoreExercise({ id }) {
-      if (setArchived(id, false)) showToast({ message: t('customExercise.restored') });
+    restoreExercise(exercise) {
+      if (saveArchived(exercise, false)) showToast({ message: t('customExercise.restored') });
     },
   };
 }

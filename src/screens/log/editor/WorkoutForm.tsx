@@ -53,7 +53,7 @@ export function WorkoutForm({ title, workout }: WorkoutFormProps): ReactElement 
     const edits = { ...getValues(), exercises: editor.getContent().exercises };
     if (save(() => saveEditedWorkout(application, workout, edits))) {
       leaveScreen();
-      // Also replaces a pending undo toast, whose action would edit the closed form.
+
       showToast({ message: t('log.editor.saved') });
     }
   }

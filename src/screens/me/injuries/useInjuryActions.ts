@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useSave } from '@/components/useSave';
+import { useUndoToast } from '@/components/useUndoToast';
 import { removeById, upsertById } from '@/domain/collections';
 import type { Injury } from '@/domain/injury';
 import { useApplication } from '@/hooks/useApplication';
 import { formatInjury } from '@/i18n/formatTraining';
-import { useToast } from '@/ui/overlays/useToast';
 
 /** Each action returns whether the change was stored. */
 type InjuryActions = Record<
@@ -15,25 +15,22 @@ type InjuryActions = Record<
 export function useInjuryActions(): InjuryActions {
   const { t } = useTranslation();
   const { updateValue } = useApplication().stores.injuries;
-  const { showToast } = useToast();
+  const showUndoToast = useUndoToast();
   const save = useSave();
 
-  const saveInjury = (injury: Injury) =>
-    save(() => updateValue(injuries => upsertById(injuries, injury)));
+  const writeInjury = (injury: Injury) => updateValue(injuries => upsertById(injuries, injury));
 
   function offerUndo(messageKey: 'resolvedToast' | 'deletedToast', injury: Injury): void {
-    showToast({
-      message: t(`injuries.${messageKey}`, { name: formatInjury(injury) }),
-      actionLabel: t('common.undo'),
-      onAction: () => saveInjury(injury),
-    });
+    showUndoToast(t(`injuries.${messageKey}`, { name: formatInjury(injury) }), () =>
+      writeInjury(injury),
+    );
   }
 
   return {
-    saveInjury,
+    saveInjury: injury => save(() => writeInjury(injury)),
     resolveInjury: injury =>
       save(() => {
-        updateValue(injuries => upsertById(injuries, { ...injury, status: 'resolved' }));
+        writeInjury({ ...injury, status: 'resolved' });
         offerUndo('resolvedToast', injury);
       }),
     deleteInjury: injury =>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { saveManualSample } from '@/application/health/manualSamples';
 import { useDiscardPrompt } from '@/components/useDiscardPrompt';
 import { useSave } from '@/components/useSave';
+import { useUndoToast } from '@/components/useUndoToast';
 import { HOUR_MS } from '@/domain/calendar';
 import {
   getSampleRule,
@@ -23,7 +24,6 @@ import { EditorButtons } from '@/screens/me/EditorButtons';
 import { PastDateField } from '@/screens/me/PastDateField';
 import { NumberField } from '@/ui/inputs/NumberField';
 import { ModalScreen } from '@/ui/layout/ModalScreen';
-import { useToast } from '@/ui/overlays/useToast';
 import { Text } from '@/ui/Text';
 import { SampleNotices } from './SampleNotices';
 
@@ -36,7 +36,7 @@ export function SampleEditorScreen({
   const application = useApplication();
   const repository = application.stores.healthSamples.getValue();
   const save = useSave();
-  const { showToast } = useToast();
+  const showUndoToast = useUndoToast();
   const unit = useWeightUnit();
   const today = useToday();
   const { control, formState } = useForm({
@@ -62,11 +62,7 @@ export function SampleEditorScreen({
   function deleteSample(deletedSample: HealthSample) {
     if (!save(() => repository.removeSample(deletedSample))) return;
     leaveScreen();
-    showToast({
-      message: t('samples.deletedToast'),
-      actionLabel: t('common.undo'),
-      onAction: () => save(() => repository.saveSamples([deletedSample])),
-    });
+    showUndoToast(t('samples.deletedToast'), () => repository.saveSamples([deletedSample]));
   }
 
   return (

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DetailScreen } from '@/components/DetailScreen';
 import { useSave } from '@/components/useSave';
+import { useUndoToast } from '@/components/useUndoToast';
 import { MUSCLES } from '@/content/muscles';
 import { MUSCLE_IDS, type MuscleId } from '@/domain/muscle';
 import {
@@ -21,7 +22,6 @@ import { Stack } from '@/ui/layout/Stack';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListGroupItem } from '@/ui/ListGroupItem';
 import { ListRow } from '@/ui/ListRow';
-import { useToast } from '@/ui/overlays/useToast';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
 import { layout, spacing } from '@/ui/theme/tokens';
@@ -33,7 +33,7 @@ export function VolumeTargetsScreen(): ReactElement {
   const { t } = useTranslation();
   const { updateValue } = useApplication().stores.volumeTargets;
   const save = useSave();
-  const { showToast } = useToast();
+  const showUndoToast = useUndoToast();
   const insets = useSafeAreaInsets();
   const summary = useTargetSummary();
   const customTargets = useStoreValue('volumeTargets');
@@ -47,8 +47,8 @@ export function VolumeTargetsScreen(): ReactElement {
   function saveBandOfAllMuscles(band: VolumeBand, message: string) {
     if (!saveBand(MUSCLE_IDS, band)) return;
     closeDialog();
-    const restoreTargets = () => save(() => updateValue(() => customTargets));
-    showToast({ message, actionLabel: t('common.undo'), onAction: restoreTargets });
+
+    showUndoToast(message, () => updateValue(() => customTargets));
   }
 
   const resetAction = {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useSave } from '@/components/useSave';
+import { useUndoToast } from '@/components/useUndoToast';
 import { insertAt, removeById, upsertById } from '@/domain/collections';
 import type { Routine, RoutineDraft } from '@/domain/workoutPlan';
 import { useApplication } from '@/hooks/useApplication';
 import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
-import { useToast } from '@/ui/overlays/useToast';
 
 /** Each action returns whether its write was stored. */
 type RoutineActions = {
@@ -17,7 +17,7 @@ export function useRoutineActions(): RoutineActions {
   const { t } = useTranslation();
   const { routines } = useApplication().stores;
   const { launchWorkout } = useWorkoutLauncher();
-  const { showToast } = useToast();
+  const showUndoToast = useUndoToast();
   const save = useSave();
 
   return {
@@ -26,11 +26,9 @@ export function useRoutineActions(): RoutineActions {
       save(() => {
         const index = routines.getValue().findIndex(({ id }) => id === routine.id);
         routines.updateValue(list => removeById(list, routine.id));
-        showToast({
-          message: t('train.routine.deleted', { name: routine.name }),
-          actionLabel: t('common.undo'),
-          onAction: () => save(() => routines.updateValue(list => insertAt(list, index, routine))),
-        });
+        showUndoToast(t('train.routine.deleted', { name: routine.name }), () =>
+          routines.updateValue(list => insertAt(list, index, routine)),
+        );
       }),
     startRoutine: ({ name, exercises }) =>
       save(() => launchWorkout({ name, source: 'routine', exercises })),

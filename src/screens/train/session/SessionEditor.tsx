@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/DetailScreen';
 import { PlanList } from '@/components/plan/PlanList';
 import { useSave } from '@/components/useSave';
+import { useScreenUndoToast } from '@/components/useUndoToast';
 import { fromPlanItems, toPlanItems, type PlanItem } from '@/domain/planEditing';
 import { generateAlternativeSession } from '@/domain/session-builder/generateSession';
 import type { Session, SessionRequest } from '@/domain/session-builder/session';
@@ -46,6 +47,7 @@ export function SessionEditor({
   const { getExercise } = useStoreValue('catalog');
   const { launchWorkout } = useWorkoutLauncher();
   const { showToast } = useToast();
+  const showUndoToast = useScreenUndoToast();
   const save = useSave();
   const generationCountRef = useRef(0);
   const toDraft = ({ exercises, limitingFactor }: Session): SessionDraft => ({
@@ -66,11 +68,7 @@ export function SessionEditor({
       return;
     }
     setDraft(toDraft(session));
-    showToast({
-      message: t('train.session.regenerated'),
-      actionLabel: t('common.undo'),
-      onAction: () => setDraft(draft),
-    });
+    showUndoToast(t('train.session.regenerated'), () => setDraft(draft));
   }
 
   return (
