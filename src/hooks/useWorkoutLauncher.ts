@@ -17,12 +17,20 @@ export function useWorkoutLauncher(): WorkoutLauncher {
   const application = useApplication();
   const navigation = useAppNavigation();
 
+  function getTopRouteName(): string | undefined {
+    // A tab's parent is the root stack.
+    return (navigation.getParent() ?? navigation).getState().routes.at(-1)?.name;
+  }
+
   function openRunner(): void {
     navigation.navigate('Tabs', undefined, { pop: true });
-    navigation.navigate('Runner');
+    // A screen with unsaved changes refuses to close, and asks its own question.
+    if (getTopRouteName() === 'Tabs') navigation.navigate('Runner');
   }
 
   function launchWorkout(plan: WorkoutPlan): void {
+    // The second tap of a double tap arrives after the Runner has opened.
+    if (getTopRouteName() === 'Runner') return;
     if (application.stores.activeWorkout.getValue().workout) {
       navigation.navigate('WorkoutConflict', { plan });
     } else {

@@ -1,3 +1,4 @@
+import { openRoutine, readRoutines, renderWithRoutine, ROUTINE } from '@test/support/routines';
 import { screen } from '@testing-library/react-native';
 import { createInjuryFixture, createWorkoutFixture, getExercise } from '@test/fixtures/workouts';
 import {
@@ -9,30 +10,6 @@ import {
   user,
 } from '@test/support/renderApp';
 import { addPlanExercise, listPlanNames } from '@test/support/sessionBuilder';
-import { planExercise } from '@/domain/workoutPlan';
-
-const ROUTINE = {
-  id: 'routine',
-  name: 'Monday',
-  exercises: ['barbell-back-squat', 'barbell-row'].map(id => planExercise(getExercise(id))),
-};
-
-const readRoutines = services => readStores(services).routines.getValue();
-
-async function renderWithRoutine(setUp?) {
-  const services = await renderApp(application => {
-    application.stores.routines.updateValue(() => [ROUTINE]);
-    setUp?.(application);
-  });
-  await openTab('Train');
-  return services;
-}
-
-async function openRoutine(setUp?) {
-  const services = await renderWithRoutine(setUp);
-  await pressButton(/^Monday/);
-  return services;
-}
 
 it('logs the first set in three taps from launch', async () => {
   const workout = createWorkoutFixture({ 'barbell-back-squat': [{ weightKg: 80, reps: 6 }] });

@@ -4,7 +4,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CloseWeekButton } from '@/components/plan/CloseWeekButton';
 import { TodayProgramCard } from '@/components/program/TodayProgramCard';
-import { useSave } from '@/components/useSave';
 import { getWeekRange } from '@/domain/calendar';
 import { findActiveRun, findRecentlyCompletedRun } from '@/domain/programRun';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -22,7 +21,6 @@ export function TrainScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { launchFreeWorkout } = useWorkoutLauncher();
-  const save = useSave();
   const today = useToday();
   const history = useStoreValue('history');
   const workoutCount = useMemo(
@@ -53,7 +51,7 @@ export function TrainScreen(): ReactElement {
         icon={Plus}
         variant="inset"
         size="medium"
-        onPress={() => save(() => launchFreeWorkout())}
+        onPress={() => launchFreeWorkout()}
       />
       {workoutCount > 0 && <CloseWeekButton variant="inset" size="medium" />}
     </TabScreen>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BodyPair } from '@/components/body/BodyPair';
 import { useArchiving } from '@/components/exercise/custom/useArchiving';
 import { listExerciseMuscles, type Exercise } from '@/domain/exercise';
+import { useIsAboveDraft } from '@/screens/library/useIsAboveDraft';
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
@@ -19,6 +20,8 @@ export function CustomExerciseNotices({
 }: CustomExerciseNoticesProps): ReactElement {
   const { t } = useTranslation();
   const { restoreExercise } = useArchiving();
+  const isAboveDraft = useIsAboveDraft();
+  const mergeAction = { label: t('customExercise.mergeInto'), onPress: () => onOpen('merge') };
   return (
     <>
       {exercise.isArchived && (
@@ -41,10 +44,7 @@ export function CustomExerciseNotices({
               size: 'medium',
               onPress: () => onOpen('form'),
             }}
-            secondaryAction={{
-              label: t('customExercise.mergeInto'),
-              onPress: () => onOpen('merge'),
-            }}
+            secondaryAction={isAboveDraft ? undefined : mergeAction}
           />
         </Card>
       )}

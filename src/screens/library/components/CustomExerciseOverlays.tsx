@@ -8,6 +8,7 @@ import { CustomExerciseModal } from '@/components/exercise/custom/CustomExercise
 import { useSave } from '@/components/useSave';
 import type { Exercise } from '@/domain/exercise';
 import { useApplication } from '@/hooks/useApplication';
+import { useIsAboveDraft } from '@/screens/library/useIsAboveDraft';
 import { ConfirmDialog } from '@/ui/overlays/ConfirmDialog';
 import { PageModal } from '@/ui/overlays/PageModal';
 import { useToast } from '@/ui/overlays/useToast';
@@ -34,6 +35,7 @@ export function CustomExerciseOverlays({
   const application = useApplication();
   const save = useSave();
   const { showToast } = useToast();
+  const isAboveDraft = useIsAboveDraft();
   const closeOverlay = () => onChangeOverlay(undefined);
   const canDelete = overlay === 'menu' && !isExerciseInUse(application, exercise.id);
 
@@ -59,12 +61,13 @@ export function CustomExerciseOverlays({
     icon: Trash2,
     onPress: () => onChangeOverlay('delete'),
   };
+  const removalActions = canDelete ? [mergeAction, deleteAction] : [mergeAction];
 
   return (
     <>
       <CustomExerciseMenu
         exercise={overlay === 'menu' ? exercise : undefined}
-        extraActions={canDelete ? [mergeAction, deleteAction] : [mergeAction]}
+        extraActions={isAboveDraft ? [] : removalActions}
         onClose={closeOverlay}
       />
       {overlay === 'form' && (

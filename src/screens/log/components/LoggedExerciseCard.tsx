@@ -53,7 +53,7 @@ export function LoggedExerciseCard({
             <Badge icon={Link2} label={t('log.detail.superset', { number: supersetNumber })} />
           )
         }
-        onPress={() => navigation.push('ExerciseDetail', { exerciseId })}
+        onPress={() => navigation.navigate('ExerciseDetail', { exerciseId })}
       />
       <Stack gap="xs" style={styles.sets}>
         {note ? (

@@ -6,11 +6,11 @@ import type { Routine, RoutineDraft } from '@/domain/workoutPlan';
 import { useApplication } from '@/hooks/useApplication';
 import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
 
-/** Each action returns whether its write was stored. */
+/** Saving and deleting return whether the change was stored. */
 type RoutineActions = {
   saveRoutine: (routine: Routine) => boolean;
   deleteRoutine: (routine: Routine) => boolean;
-  startRoutine: (routine: RoutineDraft) => boolean;
+  startRoutine: (routine: RoutineDraft) => void;
 };
 
 export function useRoutineActions(): RoutineActions {
@@ -30,7 +30,6 @@ export function useRoutineActions(): RoutineActions {
           routines.updateValue(list => insertAt(list, index, routine)),
         );
       }),
-    startRoutine: ({ name, exercises }) =>
-      save(() => launchWorkout({ name, source: 'routine', exercises })),
+    startRoutine: ({ name, exercises }) => launchWorkout({ name, source: 'routine', exercises }),
   };
 }

@@ -4,7 +4,6 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/DetailScreen';
 import { PlanList } from '@/components/plan/PlanList';
-import { useSave } from '@/components/useSave';
 import { useScreenUndoToast } from '@/components/useUndoToast';
 import { fromPlanItems, toPlanItems, type PlanItem } from '@/domain/planEditing';
 import { generateAlternativeSession } from '@/domain/session-builder/generateSession';
@@ -48,7 +47,6 @@ export function SessionEditor({
   const { launchWorkout } = useWorkoutLauncher();
   const { showToast } = useToast();
   const showUndoToast = useScreenUndoToast();
-  const save = useSave();
   const generationCountRef = useRef(0);
   const toDraft = ({ exercises, limitingFactor }: Session): SessionDraft => ({
     items: toPlanItems(exercises, createId),
@@ -97,8 +95,7 @@ export function SessionEditor({
               icon: Play,
               iconFilled: true,
               disabled: isEmpty,
-              onPress: () =>
-                save(() => launchWorkout({ name: workoutName, source: 'builder', exercises })),
+              onPress: () => launchWorkout({ name: workoutName, source: 'builder', exercises }),
             },
           ]}
         />

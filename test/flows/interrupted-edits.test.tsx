@@ -1,0 +1,107 @@
+import { openRoutine, readRoutines, renderWithRoutine } from '@test/support/routines';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createExerciseFixture, createWorkoutFixture } from '@test/fixtures/workouts';
+
+import { enterText, openTab, pressButton, readStores, renderApp } from '@test/support/renderApp';
+import { addPlanExercise } from '@test/support/sessionBuilder';
+
+const queryButton = name => screen.queryByRole('button', { name });
+
+describe('a double tap', () => {
+  it('starts one workout and asks nothing', async () => {
+    await renderWithRoutine();
+    const button = screen.getByRole('button', { name: 'Start Monday' });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+  });
+
+  it('opens one exercise from a finished workout', async () => {
+    const workout = createWorkoutFixture({ 'barbell-row': [{}] }, { name: 'Rows' });
+    await renderApp(({ stores }) => stores.history.getValue().saveWorkouts([workout]));
+    await openTab('Log');
+    await pressButton(/Rows/);
+    const row = screen.getByRole('button', { name: /^Barbell row/ });
+
+    await act(async () => {
+      fireEvent.press(row);
+      fireEvent.press(row);
+    });
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Rows' })).toBeOnTheScreen();
+  });
+});
+
+describe('an undo', () => {
+  it('is withdrawn by a later save, which it would overwrite', async () => {
+    await renderApp();
+    await openTab('Me');
+    await pressButton(/^Weekly volume targets/);
+    await pressButton(/^All muscles/);
+    await enterText('Minimum sets', '6');
+    await pressButton('Save');
+
+    await pressButton(/^Chest/);
+    await pressButton('Save');
+
+    expect(queryButton('Undo')).toBeNull();
+  });
+
+  it('is withdrawn when its draft closes', async () => {
+    await openRoutine();
+    await pressButton('Remove Barbell row');
+
+    await pressButton('Save and start');
+
+    expect(queryButton('Undo')).toBeNull();
+  });
+});
+
+describe('an exercise that is open above a draft', () => {
+  const addCustomExercise = ({ stores }) =>
+    stores.customExercises.updateValue(() => [
+      createExerciseFixture({ id: 'zeta', name: 'Zeta press' }),
+    ]);
+
+  it('cannot be deleted or merged', async () => {
+    await openRoutine(addCustomExercise);
+    await addPlanExercise('Zeta press');
+    await pressButton('About Zeta press');
+
+    await pressButton('Options for Zeta press');
+
+    expect(queryButton(/^Edit exercise/)).toBeOnTheScreen();
+    expect(screen.queryAllByRole('button', { name: /^(Delete|Merge)/ })).toHaveLength(0);
+  });
+
+  async function startWorkoutAboveDraft() {
+    const services = await openRoutine();
+    await enterText('Name', 'Tuesday');
+    await pressButton('About Barbell row');
+    await pressButton('Add to current workout');
+    return services;
+  }
+
+  it('returns to the draft before it starts a workout', async () => {
+    const services = await startWorkoutAboveDraft();
+
+    await pressButton('Keep editing');
+    await pressButton('Save');
+
+    expect(readRoutines(services)).toMatchObject([{ name: 'Tuesday' }]);
+  });
+
+  it('keeps the workout when the draft is discarded', async () => {
+    const services = await startWorkoutAboveDraft();
+
+    await pressButton('Discard');
+
+    expect(screen.getByRole('tab', { name: 'Train' })).toBeOnTheScreen();
+    expect(readStores(services).activeWorkout.getValue().workout.exercises).toHaveLength(1);
+  });
+});
