@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { TextField } from '@/ui/inputs/TextField';
 import { Dialog } from '@/ui/overlays/Dialog';
 
-const MAX_LENGTHS = { name: 60, note: 1000 };
+const MAX_LENGTHS = { name: MAX_NAME_LENGTH, note: 1000 };
 
 type TextDialogProps = {
   title: string;

@@ -15,3 +15,6 @@ export const LIMITS = {
   hiitLeadInSec: { min: 0, max: 60, decimalCount: 0 },
   hiitRounds: { min: 1, max: 20, decimalCount: 0 },
 } as const satisfies Record<string, NumberRule>;
+
+/** For the name that the user types for a workout, a routine or a circuit. */
+export const MAX_NAME_LENGTH = 60;

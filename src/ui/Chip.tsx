@@ -21,7 +21,7 @@ type ChipProps = {
   'aria-label'?: string;
 };
 
-/** The touch target includes 4 pt above and below the pill, so wrapped rows need no row gap. */
+/** The touch target includes 4 pt above and below the pill. Wrap several in a ChipRow. */
 export function Chip({
   label,
   selected = false,

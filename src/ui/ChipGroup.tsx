@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Chip } from './Chip';
-import { Row } from './layout/Row';
+import { ChipRow } from './ChipRow';
 import { Stack } from './layout/Stack';
 import { SectionHeader } from './SectionHeader';
 
@@ -30,12 +29,7 @@ export function ChipGroup<Value extends string>({
   return (
     <Stack gap="xs">
       <SectionHeader variant="label" title={title} caption={caption} />
-      <Row
-        wrap
-        role={role === 'radio' ? 'radiogroup' : 'group'}
-        aria-label={title}
-        style={styles.chips}
-      >
+      <ChipRow role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={title}>
         {options.map(option => (
           <Chip
             key={option}
@@ -46,9 +40,7 @@ export function ChipGroup<Value extends string>({
             onPress={() => onPress(option)}
           />
         ))}
-      </Row>
+      </ChipRow>
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

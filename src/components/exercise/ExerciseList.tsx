@@ -1,12 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Exercise } from '@/domain/exercise';
+import { useListContentStyle } from '@/ui/layout/useListContentStyle';
 import { ListGroupItem } from '@/ui/ListGroupItem';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { layout, spacing } from '@/ui/theme/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 export type ExerciseSection = { title: string; caption?: string; exercises: readonly Exercise[] };
 
@@ -40,8 +39,8 @@ export function ExerciseList({
   renderRow,
   emptyState,
 }: ExerciseListProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const contentStyle = useListContentStyle();
+
   const items = useMemo(() => sections.flatMap(listSectionItems), [sections]);
   return (
     <FlashList
@@ -69,10 +68,7 @@ export function ExerciseList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{
-        paddingHorizontal: layout.screenPadding,
-        paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg,
-      }}
+      contentContainerStyle={contentStyle}
     />
   );
 }

@@ -2,9 +2,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Chip } from '@/ui/Chip';
-import { Row } from '@/ui/layout/Row';
+import { ChipRow } from '@/ui/ChipRow';
 import { Dialog } from '@/ui/overlays/Dialog';
 
 type FilterChipProps<Value> = {
@@ -56,7 +56,7 @@ export function FilterChip<Value extends string>({
         onClose={closeOptions}
         buttons={[{ label: t('common.cancel'), variant: 'inset', onPress: closeOptions }]}
       >
-        <Row wrap role="radiogroup" aria-label={label} style={styles.options}>
+        <ChipRow role="radiogroup" aria-label={label}>
           {options.map(option => (
             <Chip
               key={option}
@@ -66,10 +66,8 @@ export function FilterChip<Value extends string>({
               onPress={() => selectOption(option)}
             />
           ))}
-        </Row>
+        </ChipRow>
       </Dialog>
     </>
   );
 }
-
-const styles = StyleSheet.create({ options: { rowGap: 0 } });

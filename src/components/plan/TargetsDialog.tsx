@@ -1,14 +1,14 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { RangeFields } from '@/components/RangeFields';
 import type { Exercise } from '@/domain/exercise';
 import { LIMITS } from '@/domain/limits';
-import { parseNumberInput, readNumberInput } from '@/domain/numberInput';
+import { readNumberInput } from '@/domain/numberInput';
 import { planExercise, type PlannedExercise } from '@/domain/workoutPlan';
 import { validateNumberInput } from '@/i18n/validateNumberInput';
 import { NumberField } from '@/ui/inputs/NumberField';
-import { Row } from '@/ui/layout/Row';
 import { Dialog } from '@/ui/overlays/Dialog';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { spacing } from '@/ui/theme/tokens';
@@ -39,7 +39,7 @@ export function TargetsDialog({
   const { t } = useTranslation();
   const repRange = targets.repRange ?? planExercise(exercise).repRange;
   const [isLinked, setIsLinked] = useState(isLinkedToNext);
-  const { control, formState, getValues, handleSubmit, trigger } = useForm({
+  const form = useForm({
     mode: 'onChange',
     defaultValues: {
       setCount: String(targets.setCount),
@@ -47,15 +47,7 @@ export function TargetsDialog({
       maxReps: String(repRange?.max ?? ''),
     },
   });
-  const minRepsText = useWatch({ control, name: 'minReps' });
-  // The maximum's validity depends on the minimum.
-  useEffect(() => void trigger('maxReps'), [minRepsText, trigger]);
-
-  function validateMaxReps(text: string): string | undefined {
-    const minReps = parseNumberInput(getValues('minReps'), TARGET_REPS_RULE);
-    const min = minReps.isValid ? minReps.value : TARGET_REPS_RULE.min;
-    return validateNumberInput(text, { ...TARGET_REPS_RULE, min });
-  }
+  const { control, formState, getValues, handleSubmit } = form;
 
   function saveTargets() {
     const { setCount, minReps, maxReps } = getValues();
@@ -92,24 +84,12 @@ export function TargetsDialog({
         validate={text => validateNumberInput(text, LIMITS.setCount)}
       />
       {repRange && (
-        <Row align="flex-start">
-          <NumberField
-            control={control}
-            name="minReps"
-            label={t('train.plan.minReps')}
-            keypad="integer"
-            validate={text => validateNumberInput(text, TARGET_REPS_RULE)}
-            style={styles.field}
-          />
-          <NumberField
-            control={control}
-            name="maxReps"
-            label={t('train.plan.maxReps')}
-            keypad="integer"
-            validate={validateMaxReps}
-            style={styles.field}
-          />
-        </Row>
+        <RangeFields
+          form={form}
+          min={{ name: 'minReps', label: t('train.plan.minReps') }}
+          max={{ name: 'maxReps', label: t('train.plan.maxReps') }}
+          rule={TARGET_REPS_RULE}
+        />
       )}
       {nextExercise && (
         <View style={styles.switchRow}>
@@ -126,6 +106,5 @@ export function TargetsDialog({
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1 },
   switchRow: { marginHorizontal: -spacing.lg },
 });

@@ -2,15 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DetailScreen } from '@/components/DetailScreen';
 import { ExerciseThumbnail } from '@/components/exercise/ExerciseThumbnail';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import type { ScreenProps } from '@/navigation/routes';
 import { EmptyState } from '@/ui/EmptyState';
 import { Stack } from '@/ui/layout/Stack';
+import { useListContentStyle } from '@/ui/layout/useListContentStyle';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { layout, spacing } from '@/ui/theme/tokens';
+import { layout } from '@/ui/theme/tokens';
 import { PerformanceCard } from './components/PerformanceCard';
 import { RecordCards } from './components/RecordCards';
 import { useAddToWorkout } from './useAddToWorkout';
@@ -23,7 +23,7 @@ export function ExerciseHistoryScreen({
   route,
 }: ScreenProps<'ExerciseHistory'>): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const contentStyle = useListContentStyle();
   const { exerciseId } = route.params;
   const exercise = useStoreValue('catalog').getExercise(exerciseId);
   const history = useStoreValue('history');
@@ -67,10 +67,7 @@ export function ExerciseHistoryScreen({
             </Stack>
           }
           onEndReached={() => setLimit(performances.length + PAGE_SIZE)}
-          contentContainerStyle={{
-            paddingHorizontal: layout.screenPadding,
-            paddingBottom: insets.bottom + spacing.lg,
-          }}
+          contentContainerStyle={contentStyle}
         />
       )}
     </DetailScreen>

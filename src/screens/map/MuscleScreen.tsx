@@ -3,7 +3,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ExerciseType } from '@/domain/exercise';
 import { rankExercises } from '@/domain/ranking';
 import { useStoreValue } from '@/hooks/useStoreValue';
@@ -11,10 +10,11 @@ import { useTrainingState } from '@/hooks/useTrainingState';
 import type { ScreenProps } from '@/navigation/routes';
 import { EmptyState } from '@/ui/EmptyState';
 import { Stack } from '@/ui/layout/Stack';
+import { useListContentStyle } from '@/ui/layout/useListContentStyle';
 import { ListGroupItem } from '@/ui/ListGroupItem';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
-import { layout, spacing } from '@/ui/theme/tokens';
+import { spacing } from '@/ui/theme/tokens';
 import { ExerciseTypeFilter } from './components/ExerciseTypeFilter';
 import { FatigueSources } from './components/FatigueSources';
 import { MuscleHeader } from './components/MuscleHeader';
@@ -25,7 +25,7 @@ import { SheetFrame } from './components/SheetFrame';
 export function MuscleScreen({ navigation, route }: ScreenProps<'Muscle'>): ReactElement {
   const { muscleId } = route.params;
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const contentStyle = useListContentStyle();
   const trainingState = useTrainingState();
   const { exercises } = useStoreValue('catalog');
   const [type, setType] = useState<ExerciseType>();
@@ -51,10 +51,7 @@ export function MuscleScreen({ navigation, route }: ScreenProps<'Muscle'>): Reac
         keyExtractor={exercise => exercise.id}
         // Otherwise a filter change scrolls to wherever the first visible row has moved.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{
-          paddingHorizontal: layout.screenPadding,
-          paddingBottom: insets.bottom + spacing.lg,
-        }}
+        contentContainerStyle={contentStyle}
         renderItem={({ item, index }) => (
           <ListGroupItem
             isFirst={index === 0}

@@ -3,7 +3,6 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { listRecordHolderIds } from '@/application/progress';
 import { DetailScreen } from '@/components/DetailScreen';
 import { ExerciseRow } from '@/components/exercise/ExerciseRow';
@@ -11,15 +10,16 @@ import { useStoreValue } from '@/hooks/useStoreValue';
 import type { ScreenProps } from '@/navigation/routes';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
+import { useListContentStyle } from '@/ui/layout/useListContentStyle';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
-import { layout, spacing } from '@/ui/theme/tokens';
+import { spacing } from '@/ui/theme/tokens';
 import { RecordRows } from './components/RecordRows';
 import { useExerciseSearch } from './components/useExerciseSearch';
 
 export function RecordsScreen({ navigation }: ScreenProps<'Records'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const contentStyle = useListContentStyle();
   const history = useStoreValue('history');
   const { getExercise } = useStoreValue('catalog');
   const exercises = useMemo(
@@ -64,10 +64,7 @@ export function RecordsScreen({ navigation }: ScreenProps<'Records'>): ReactElem
             maintainVisibleContentPosition={{ disabled: true }}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            contentContainerStyle={{
-              paddingHorizontal: layout.screenPadding,
-              paddingBottom: insets.bottom + spacing.lg,
-            }}
+            contentContainerStyle={contentStyle}
           />
         </>
       )}

@@ -1,15 +1,13 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/layout/Row';
+import { useIsNarrowWindow } from '@/ui/layout/useIsNarrowWindow';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { radius, size, spacing } from '@/ui/theme/tokens';
-
-/** Below this window width, two steppers in a row leave room for three large digits. */
-const NARROW_WINDOW_WIDTH = 360;
 
 type StepperProps = {
   value: string;
@@ -35,7 +33,8 @@ export function Stepper({
   style,
 }: StepperProps): ReactElement {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().width < NARROW_WINDOW_WIDTH && value.length > 3;
+  // In a narrow window, two steppers in a row leave room for three large digits.
+  const isCompact = useIsNarrowWindow() && value.length > 3;
   return (
     <Row gap="none" style={[styles.stepper, style]}>
       <IconButton

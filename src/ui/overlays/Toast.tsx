@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardHeight } from '@/ui/layout/useKeyboardHeight';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { motion, radius, size, spacing } from '@/ui/theme/tokens';
@@ -18,7 +18,7 @@ type ToastProps = ToastOptions;
 export function Toast({ message, actionLabel, onAction }: ToastProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const bottom = Math.max(insets.bottom + DOCK_CLEARANCE, keyboardHeight + KEYBOARD_CLEARANCE);
   return (
     <Animated.View

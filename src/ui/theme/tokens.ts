@@ -153,7 +153,8 @@ export const layout = {
   cardPadding: 16,
   cardGap: 12,
   listGap: 8,
-  sectionGap: 20,
+  /** A window below this width belongs to a small phone. */
+  narrowWindowWidth: 360,
 } as const;
 
 export const radius = { xs: 4, sm: 12, md: 16, lg: 24, xl: 32, pill: 999 } as const;

@@ -17,7 +17,7 @@ type CustomExerciseFieldsProps = {
   hasHistory: boolean;
 };
 
-const MAX_NAME_LENGTH = 80;
+const MAX_EXERCISE_NAME_LENGTH = 80;
 const MAX_STEPS_LENGTH = 2000;
 
 const getMuscleName = (muscleId: MuscleId) => MUSCLES[muscleId].name;
@@ -41,7 +41,7 @@ export function CustomExerciseFields({
     <>
       <TextField
         label={t('customExercise.name')}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_EXERCISE_NAME_LENGTH}
         returnKeyType="done"
         value={name.value}
         error={nameError}

@@ -11,6 +11,7 @@ import { LIMITS } from '@/domain/limits';
 import { clamp } from '@/domain/numberRange';
 import { WEIGHT_UNITS, type WeightUnit } from '@/domain/units';
 import { listExerciseSets } from '@/domain/workout';
+import { REST_STEP_SEC } from '@/features/runner/timers/restStep';
 import { useApplication } from '@/hooks/useApplication';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
@@ -22,8 +23,6 @@ import { Dialog } from '@/ui/overlays/Dialog';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { spacing } from '@/ui/theme/tokens';
-
-const REST_STEP_SEC = 15;
 
 type ExerciseSettingsDialogProps = { outline: ExerciseOutline; onClose: () => void };
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { adjustRest, cancelHold, completeHold, skipRest } from '@/domain/activeWorkout';
 import type { Timestamp } from '@/domain/calendar';
 import type { ActiveWorkout, RestTimer } from '@/domain/workout';
+import { REST_STEP_SEC } from '@/features/runner/timers/restStep';
 import { useCountdown } from '@/features/runner/timers/useCountdown';
 import { useActiveWorkout } from '@/features/runner/useActiveWorkout';
 import { useApplication } from '@/hooks/useApplication';
@@ -13,8 +14,6 @@ import { ProgressRing } from '@/ui/ProgressRing';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { radius, size, spacing } from '@/ui/theme/tokens';
-
-const REST_STEP_SEC = 15;
 
 type TimerAction = {
   label: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BodyPair } from '@/components/body/BodyPair';
 import { getMuscleRoleColors } from '@/components/body/muscleColors';
 import { MUSCLES } from '@/content/muscles';
@@ -9,18 +9,17 @@ import { LIMITS } from '@/domain/limits';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
+import { useIsNarrowWindow } from '@/ui/layout/useIsNarrowWindow';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme/tokens';
 
 type MuscleScoresCardProps = { exercise: Exercise };
 
-/** The bodies give way to the score bars on a narrow phone. */
-const getBodyHeight = (windowWidth: number) => (windowWidth < 360 ? 80 : 116);
-
 export function MuscleScoresCard({ exercise }: MuscleScoresCardProps): ReactElement | null {
   const { t } = useTranslation();
-  const bodyHeight = getBodyHeight(useWindowDimensions().width);
+  // The score bars need the width on a small phone.
+  const bodyHeight = useIsNarrowWindow() ? 80 : 116;
   const muscles = listExerciseMuscles(exercise);
   if (muscles.length === 0) return null;
 

@@ -5,14 +5,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { READINESS_COLORS, VOLUME_COLORS } from '@/components/statusColors';
-import type { PerMuscle } from '@/domain/muscle';
 import {
   HIGH_READINESS_THRESHOLD,
   MEDIUM_READINESS_THRESHOLD,
   SHORT_SLEEP_PENALTY,
 } from '@/domain/readiness';
-import type { VolumeTarget } from '@/domain/volume';
-import { useVolumeTargets } from '@/hooks/useTrainingState';
+import { findCommonBand, type VolumeBand } from '@/domain/volume';
+import { useStoreValue } from '@/hooks/useStoreValue';
 import { i18n } from '@/i18n/i18n';
 import type { MapMode } from '@/screens/map/mapOptions';
 import { Icon } from '@/ui/Icon';
@@ -38,16 +37,16 @@ function listReadinessEntries(): LegendEntry[] {
 }
 
 /** Gives set counts only when every muscle has the same band. */
-function listVolumeEntries(targets: PerMuscle<VolumeTarget>): LegendEntry[] {
-  const { minSets, maxSets } = targets.chest;
-  const isBandShared = Object.values(targets).every(
-    target => target.minSets === minSets && target.maxSets === maxSets,
-  );
-  const ranges = { under: `< ${minSets}`, inRange: `${minSets}–${maxSets}`, over: `> ${maxSets}` };
+function listVolumeEntries(band: VolumeBand | undefined): LegendEntry[] {
+  const ranges = band && {
+    under: `< ${band.minSets}`,
+    inRange: `${band.minSets}–${band.maxSets}`,
+    over: `> ${band.maxSets}`,
+  };
   return (['under', 'inRange', 'over'] as const).map(status => ({
     color: VOLUME_COLORS[status],
     label: i18n.t(`terms.volumeStatus.${status}`),
-    range: isBandShared ? ranges[status] : undefined,
+    range: ranges?.[status],
   }));
 }
 
@@ -66,8 +65,8 @@ type MapLegendProps = { mode: MapMode; hasCaution: boolean; hasShortSleep: boole
 
 export function MapLegend({ mode, hasCaution, hasShortSleep }: MapLegendProps): ReactElement {
   const { t } = useTranslation();
-  const targets = useVolumeTargets();
-  const entries = mode === 'readiness' ? listReadinessEntries() : listVolumeEntries(targets);
+  const commonBand = findCommonBand(useStoreValue('volumeTargets'));
+  const entries = mode === 'readiness' ? listReadinessEntries() : listVolumeEntries(commonBand);
   return (
     <Stack accessible gap="xs" style={styles.legend}>
       <Row wrap justify="center" style={styles.entries}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardPrompt } from '@/components/useDiscardPrompt';
-import { INJURY_SIDES, type Injury, type InjuryArea } from '@/domain/injury';
+import { INJURY_AREAS, INJURY_SIDES, type Injury, type InjuryArea } from '@/domain/injury';
 import { useApplication } from '@/hooks/useApplication';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useToday } from '@/hooks/useToday';
@@ -10,12 +10,12 @@ import type { ScreenProps } from '@/navigation/routes';
 import { EditorButtons } from '@/screens/me/EditorButtons';
 import { PastDateField } from '@/screens/me/PastDateField';
 import { Banner } from '@/ui/Banner';
+import { ChipGroup } from '@/ui/ChipGroup';
 import { TextField } from '@/ui/inputs/TextField';
 import { ModalScreen } from '@/ui/layout/ModalScreen';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
-import { InjuryAreaField } from './InjuryAreaField';
 import { useInjuryActions } from './useInjuryActions';
 
 type InjuryForm = Omit<Injury, 'id' | 'area'> & { area: InjuryArea | null };
@@ -70,7 +70,14 @@ export function InjuryEditorScreen({
         />
       }
     >
-      <InjuryAreaField value={area.value} onChange={area.onChange} />
+      <ChipGroup
+        role="radio"
+        title={t('injuries.area')}
+        options={INJURY_AREAS}
+        formatOption={option => t(`terms.injuryArea.${option}`)}
+        selectedValues={area.value ? [area.value] : []}
+        onPress={area.onChange}
+      />
       {cautionCount > 0 && injury?.status !== 'resolved' && (
         <Text variant="caption" color="textSecondary">
           {t('injuries.effect', { count: cautionCount })}

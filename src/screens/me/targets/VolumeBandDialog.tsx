@@ -1,13 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { RangeFields } from '@/components/RangeFields';
 import { LIMITS } from '@/domain/limits';
-import { parseNumberInput, readNumberInput } from '@/domain/numberInput';
+import { readNumberInput } from '@/domain/numberInput';
 import type { VolumeBand } from '@/domain/volume';
-import { validateNumberInput } from '@/i18n/validateNumberInput';
-import { NumberField } from '@/ui/inputs/NumberField';
-import { Row } from '@/ui/layout/Row';
 import { Dialog } from '@/ui/overlays/Dialog';
 
 type VolumeBandDialogProps = {
@@ -17,8 +14,6 @@ type VolumeBandDialogProps = {
   onClose: () => void;
 };
 
-const rule = LIMITS.weeklySets;
-
 export function VolumeBandDialog({
   title,
   band,
@@ -26,24 +21,18 @@ export function VolumeBandDialog({
   onClose,
 }: VolumeBandDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { control, formState, getValues, trigger } = useForm({
+  const form = useForm({
     mode: 'onChange',
     defaultValues: { minSets: String(band.minSets), maxSets: String(band.maxSets) },
   });
-  const minText = useWatch({ control, name: 'minSets' });
+  const { formState, getValues } = form;
 
-  useEffect(() => {
-    void trigger('maxSets');
-  }, [minText, trigger]);
-
-  function validateMaximum(text: string) {
-    const min = parseNumberInput(getValues('minSets'), rule);
-    return validateNumberInput(text, min.isValid ? { ...rule, min: min.value } : rule);
-  }
-
-  function handleSave() {
+  function saveBand() {
     const { minSets, maxSets } = getValues();
-    onSave({ minSets: readNumberInput(minSets, rule), maxSets: readNumberInput(maxSets, rule) });
+    onSave({
+      minSets: readNumberInput(minSets, LIMITS.weeklySets),
+      maxSets: readNumberInput(maxSets, LIMITS.weeklySets),
+    });
   }
 
   return (
@@ -57,30 +46,16 @@ export function VolumeBandDialog({
         {
           label: t('common.save'),
           disabled: !formState.isValid,
-          onPress: handleSave,
+          onPress: saveBand,
         },
       ]}
     >
-      <Row gap="md" align="flex-start">
-        <NumberField
-          control={control}
-          name="minSets"
-          label={t('volumeTargets.minimum')}
-          keypad="integer"
-          validate={text => validateNumberInput(text, rule)}
-          style={styles.field}
-        />
-        <NumberField
-          control={control}
-          name="maxSets"
-          label={t('volumeTargets.maximum')}
-          keypad="integer"
-          validate={validateMaximum}
-          style={styles.field}
-        />
-      </Row>
+      <RangeFields
+        form={form}
+        min={{ name: 'minSets', label: t('volumeTargets.minimum') }}
+        max={{ name: 'maxSets', label: t('volumeTargets.maximum') }}
+        rule={LIMITS.weeklySets}
+      />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ field: { flex: 1 } });

@@ -3,7 +3,6 @@ import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DetailScreen } from '@/components/DetailScreen';
 import { useSave } from '@/components/useSave';
 import { useUndoToast } from '@/components/useUndoToast';
@@ -19,12 +18,13 @@ import {
 import { useApplication } from '@/hooks/useApplication';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { Stack } from '@/ui/layout/Stack';
+import { useListContentStyle } from '@/ui/layout/useListContentStyle';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListGroupItem } from '@/ui/ListGroupItem';
 import { ListRow } from '@/ui/ListRow';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
-import { layout, spacing } from '@/ui/theme/tokens';
+import { layout } from '@/ui/theme/tokens';
 import { TargetRow } from './TargetRow';
 import { useTargetSummary } from './useTargetSummary';
 import { VolumeBandDialog } from './VolumeBandDialog';
@@ -34,7 +34,7 @@ export function VolumeTargetsScreen(): ReactElement {
   const { updateValue } = useApplication().stores.volumeTargets;
   const save = useSave();
   const showUndoToast = useUndoToast();
-  const insets = useSafeAreaInsets();
+  const contentStyle = useListContentStyle();
   const summary = useTargetSummary();
   const customTargets = useStoreValue('volumeTargets');
   const targets = resolveVolumeTargets(customTargets);
@@ -65,7 +65,7 @@ export function VolumeTargetsScreen(): ReactElement {
       <FlashList
         data={MUSCLE_IDS.map(muscleId => targets[muscleId])}
         keyExtractor={target => target.muscleId}
-        contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom + spacing.lg }}
+        contentContainerStyle={contentStyle}
         ListHeaderComponent={
           <Stack style={styles.header}>
             <Text color="textSecondary">
@@ -117,6 +117,5 @@ export function VolumeTargetsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: layout.screenPadding },
   header: { paddingBottom: layout.cardGap },
 });

@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { readWeakPoints } from '@/application/progress';
 import { MAIN_LIFT_EXERCISE_IDS, MAIN_LIFTS, type MainLift } from '@/domain/weakPoints';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -10,7 +9,7 @@ import { useFocusedStoreValue } from '@/hooks/useStoreValue';
 import { useToday } from '@/hooks/useToday';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
-import { Row } from '@/ui/layout/Row';
+import { ChipRow } from '@/ui/ChipRow';
 import { Text } from '@/ui/Text';
 import { formatLiftRatio } from './formatLiftRatio';
 import { WeakPointCard } from './WeakPointCard';
@@ -64,11 +63,11 @@ export function WeakPointsSection(): ReactNode {
         title={t('progress.weakPoints.locked')}
         detail={t('progress.weakPoints.lockedDetail')}
       >
-        <Row wrap style={styles.chips}>
+        <ChipRow>
           {MAIN_LIFTS.map(lift => (
             <LiftChip key={lift} lift={lift} isLogged={!analysis.missingLifts.includes(lift)} />
           ))}
-        </Row>
+        </ChipRow>
       </StatusCard>
     );
   }
@@ -84,5 +83,3 @@ export function WeakPointsSection(): ReactNode {
     <WeakPointCard key={weakPoint.lift} weakPoint={weakPoint} />
   ));
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

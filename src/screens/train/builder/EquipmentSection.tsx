@@ -2,13 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { toggleItem } from '@/domain/collections';
 import { EQUIPMENT, type Equipment } from '@/domain/exercise';
 import { Chip } from '@/ui/Chip';
+import { ChipRow } from '@/ui/ChipRow';
 import { Stack } from '@/ui/layout/Stack';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { spacing } from '@/ui/theme/tokens';
 
 type EquipmentSectionProps = {
   equipment: readonly Equipment[];
@@ -23,7 +22,7 @@ export function EquipmentSection({ equipment, onChange }: EquipmentSectionProps)
         title={t('train.builder.equipment')}
         caption={t('train.builder.selectedCount', { count: equipment.length })}
       />
-      <View style={styles.chips}>
+      <ChipRow gap="xs">
         {EQUIPMENT.map(item => {
           const isSelected = equipment.includes(item);
           return (
@@ -38,11 +37,7 @@ export function EquipmentSection({ equipment, onChange }: EquipmentSectionProps)
             />
           );
         })}
-      </View>
+      </ChipRow>
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-});

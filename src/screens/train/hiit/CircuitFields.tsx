@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { validateNumberInput } from '@/i18n/validateNumberInput';
 import { NumberField } from '@/ui/inputs/NumberField';
 import { TextField } from '@/ui/inputs/TextField';
@@ -9,8 +10,6 @@ import { Row } from '@/ui/layout/Row';
 import { TIMING_RULES, type CircuitFormValues, type TimingField } from './circuitForm';
 
 type CircuitFieldsProps = { control: Control<CircuitFormValues> };
-
-const MAX_NAME_LENGTH = 60;
 
 export function CircuitFields({ control }: CircuitFieldsProps): ReactElement {
   const { t } = useTranslation();

@@ -10,10 +10,7 @@ import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout/Row';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
-import { radius } from '@/ui/theme/tokens';
-
-/** Below this window width, in points of unscaled text, the labels need the smaller type. */
-const NARROW_WINDOW_WIDTH = 360;
+import { layout, radius } from '@/ui/theme/tokens';
 
 const ENTRIES = [
   { route: 'SessionBuilder', labelKey: 'train.hub.builder', icon: SlidersHorizontal },
@@ -26,7 +23,8 @@ export function EntryTiles(): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
-  const labelVariant = width / fontScale < NARROW_WINDOW_WIDTH ? 'captionStrong' : 'bodyStrong';
+  const labelVariant =
+    width / fontScale < layout.narrowWindowWidth ? 'captionStrong' : 'bodyStrong';
   return (
     <Row align="stretch">
       {ENTRIES.map(({ route, labelKey, icon }) => (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BodyThumbnail } from '@/components/body/BodyThumbnail';
 import { CautionBadge } from '@/components/exercise/CautionBadge';
-import { findExerciseCautions } from '@/domain/cautions';
+import { listCautionedExercises } from '@/domain/cautions';
 import { listPrimaryMuscleIds } from '@/domain/exercise';
 import type { Routine } from '@/domain/workoutPlan';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -26,9 +26,7 @@ function RoutineRow({ routine }: RoutineRowProps): ReactElement {
   const { getExercise } = useStoreValue('catalog');
   const { startRoutine } = useRoutineActions();
   const exercises = routine.exercises.map(planned => getExercise(planned.exerciseId));
-  const cautionedExercise = exercises.find(
-    exercise => findExerciseCautions(exercise, injuries).length > 0,
-  );
+  const [cautionedExercise] = listCautionedExercises(exercises, injuries);
   return (
     <ListRow
       title={routine.name}

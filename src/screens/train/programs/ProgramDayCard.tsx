@@ -3,7 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ExerciseThumbnail } from '@/components/exercise/ExerciseThumbnail';
 import { listCautionedExercises } from '@/domain/cautions';
 import { sumBy } from '@/domain/collections';
@@ -15,6 +15,7 @@ import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
+import { useIsNarrowWindow } from '@/ui/layout/useIsNarrowWindow';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme/tokens';
 import { Touchable } from '@/ui/Touchable';
@@ -29,8 +30,6 @@ type ProgramDayCardProps = {
   children: ReactNode;
 };
 
-const NARROW_WINDOW_WIDTH = 360;
-
 export function ProgramDayCard({
   day,
   dayNumber,
@@ -42,7 +41,7 @@ export function ProgramDayCard({
   const { t } = useTranslation();
   const { getExercise } = useStoreValue('catalog');
   const injuries = useStoreValue('injuries');
-  const thumbnailCount = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 2 : 3;
+  const thumbnailCount = useIsNarrowWindow() ? 2 : 3;
   const exercises = day.exercises.map(planned => getExercise(planned.exerciseId));
   const hasCaution = listCautionedExercises(exercises, injuries).length > 0;
   return (

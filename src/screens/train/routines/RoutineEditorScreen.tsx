@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/DetailScreen';
 import { PlanList } from '@/components/plan/PlanList';
 import { useDiscardPrompt } from '@/components/useDiscardPrompt';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { fromPlanItems, toPlanItems, type PlanItem } from '@/domain/planEditing';
 import type { Routine } from '@/domain/workoutPlan';
 import { useApplication } from '@/hooks/useApplication';
@@ -15,8 +16,6 @@ import { ButtonRow } from '@/ui/layout/ButtonRow';
 import { useToast } from '@/ui/overlays/useToast';
 import { RoutineOptionsButton } from './RoutineOptionsButton';
 import { useRoutineActions } from './useRoutineActions';
-
-const MAX_NAME_LENGTH = 60;
 
 export function RoutineEditorScreen({
   route: { params },

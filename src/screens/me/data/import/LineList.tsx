@@ -2,13 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '@/ui/Card';
 import { ModalScreen } from '@/ui/layout/ModalScreen';
+import { useListContentStyle } from '@/ui/layout/useListContentStyle';
 import { PageModal } from '@/ui/overlays/PageModal';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Text } from '@/ui/Text';
-import { layout, spacing } from '@/ui/theme/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 const VISIBLE_LINE_COUNT = 3;
 
@@ -25,7 +25,7 @@ export function LineList<Item>({
   formatItem,
 }: LineListProps<Item>): ReactElement | null {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const contentStyle = useListContentStyle();
   const [isExpanded, setIsExpanded] = useState(false);
   if (items.length === 0) {
     return null;
@@ -47,7 +47,7 @@ export function LineList<Item>({
         <ModalScreen title={title} closeLabel={t('common.close')} onClose={collapse} scroll={false}>
           <FlashList
             data={items}
-            contentContainerStyle={{ paddingBottom: insets.bottom }}
+            contentContainerStyle={contentStyle}
             renderItem={({ item }) => <Text style={styles.line}>{formatItem(item)}</Text>}
           />
         </ModalScreen>
@@ -57,5 +57,5 @@ export function LineList<Item>({
 }
 
 const styles = StyleSheet.create({
-  line: { paddingHorizontal: layout.screenPadding, paddingVertical: spacing.sm },
+  line: { paddingVertical: spacing.sm },
 });
