@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { radius, spacing } from './theme/tokens';
 import { useTheme } from './theme/useTheme';
 
-const LOOKS = {
+const VARIANTS = {
   caution: {
     icon: TriangleAlert,
     background: 'surfaceInverse',
@@ -35,7 +35,7 @@ const LOOKS = {
 } as const;
 
 type BannerProps = {
-  variant: keyof typeof LOOKS;
+  variant: keyof typeof VARIANTS;
   title?: string;
   message?: string;
   action?: { label: string; onPress: () => void };
@@ -43,11 +43,11 @@ type BannerProps = {
 
 export function Banner({ variant, title, message, action }: BannerProps): ReactElement {
   const { colors } = useTheme();
-  const look = LOOKS[variant];
+  const appearance = VARIANTS[variant];
   const isError = variant === 'error';
   return (
-    <Row gap="md" style={[styles.banner, { backgroundColor: colors[look.background] }]}>
-      <Icon icon={look.icon} color={look.title} />
+    <Row gap="md" style={[styles.banner, { backgroundColor: colors[appearance.background] }]}>
+      <Icon icon={appearance.icon} color={appearance.title} />
       <View
         accessible
         role={isError ? 'alert' : undefined}
@@ -55,17 +55,17 @@ export function Banner({ variant, title, message, action }: BannerProps): ReactE
         style={styles.text}
       >
         {title ? (
-          <Text variant="bodyStrong" color={look.title}>
+          <Text variant="bodyStrong" color={appearance.title}>
             {title}
           </Text>
         ) : null}
         {message ? (
-          <Text variant="caption" color={look.message}>
+          <Text variant="caption" color={appearance.message}>
             {message}
           </Text>
         ) : null}
       </View>
-      {action && <Button {...action} variant={look.button} size="small" />}
+      {action && <Button {...action} variant={appearance.button} size="small" />}
     </Row>
   );
 }

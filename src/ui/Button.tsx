@@ -19,7 +19,6 @@ export type ButtonProps = {
   /** Replaces `label` for screen readers. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 export function Button({

@@ -18,7 +18,6 @@ type IconButtonProps = {
   iconFilled?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 export function IconButton({

@@ -13,7 +13,7 @@ import { SILHOUETTE_PATHS } from './silhouettePaths';
 const LIBRARY_BODY_HEIGHT = 400;
 const NON_MUSCLE_SLUGS: Slug[] = ['head', 'hair', 'hands', 'knees', 'ankles', 'feet'];
 
-const LOOKS = {
+const VARIANTS = {
   /** A filled, outlined silhouette, for the page background. */
   outlined: { inactive: 'bodyInactive', nonMuscle: 'bodyBase' },
   /** Regions only, for a card. */
@@ -26,7 +26,7 @@ export type BodyFigureProps = {
   /** In points. The width is half of it. */
   height: number;
   muscleColors: MuscleColors;
-  variant?: keyof typeof LOOKS;
+  variant?: keyof typeof VARIANTS;
   onMusclePress?: (muscleId: MuscleId) => void;
 };
 
@@ -39,16 +39,16 @@ export function BodyFigure({
   onMusclePress,
 }: BodyFigureProps): ReactElement {
   const { colors } = useTheme();
-  const look = LOOKS[variant];
+  const appearance = VARIANTS[variant];
   const scale = height / BODY_VIEW_BOX.height;
   const width = BODY_VIEW_BOX.width * scale;
   const muscles = Object.values(MUSCLES).filter(muscle => muscle.views.includes(side));
   // Every part is listed, because the library's built-in colour overrides its defaultFill.
   const parts: ExtendedBodyPart[] = [
-    ...NON_MUSCLE_SLUGS.map(slug => ({ slug, color: colors[look.nonMuscle] })),
+    ...NON_MUSCLE_SLUGS.map(slug => ({ slug, color: colors[appearance.nonMuscle] })),
     ...muscles.map(muscle => ({
       slug: muscle.regionPath as Slug,
-      color: colors[muscleColors[muscle.id] ?? look.inactive],
+      color: colors[muscleColors[muscle.id] ?? appearance.inactive],
     })),
   ];
 

@@ -1,5 +1,5 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -42,7 +42,7 @@ export function ExerciseCard({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [overlay, setOverlay] = useState<'menu' | 'note' | 'swap'>();
-  const { moveBy, saveNote, swapFor, removeWithUndo } = useExerciseActions(outline);
+  const { moveByOffset, saveNote, swapExercise, removeWithUndo } = useExerciseActions(outline);
   const { equipment } = useStoreValue('builderInputs');
   const { id, exercise, note } = outline;
   const closeOverlay = () => setOverlay(undefined);
@@ -55,10 +55,10 @@ export function ExerciseCard({
     },
     ...(outline.isFirstGroup
       ? []
-      : [{ label: t('workoutEditor.moveUp'), icon: ArrowUp, onPress: () => moveBy(-1) }]),
+      : [{ label: t('workoutEditor.moveUp'), icon: ArrowUp, onPress: () => moveByOffset(-1) }]),
     ...(outline.isLastGroup
       ? []
-      : [{ label: t('workoutEditor.moveDown'), icon: ArrowDown, onPress: () => moveBy(1) }]),
+      : [{ label: t('workoutEditor.moveDown'), icon: ArrowDown, onPress: () => moveByOffset(1) }]),
     { label: t('workoutEditor.removeExercise'), icon: Trash, onPress: removeWithUndo },
   ];
 
@@ -77,7 +77,7 @@ export function ExerciseCard({
           />
         </Touchable>
         <IconButton
-          icon={ArrowRightLeft}
+          icon={ArrowLeftRight}
           variant="plain"
           label={t('workoutEditor.swap', { exercise: exercise.name })}
           onPress={() => setOverlay('swap')}
@@ -113,7 +113,7 @@ export function ExerciseCard({
         exercise={overlay === 'swap' ? exercise : undefined}
         equipment={equipment}
         onClose={closeOverlay}
-        onPick={swapFor}
+        onPick={swapExercise}
       />
     </Card>
   );

@@ -19,7 +19,7 @@ type SetTickProps = { label: string; status: SetStatus; disabled: boolean; onPre
 
 export function SetTick({ label, status, disabled, onPress }: SetTickProps): ReactElement {
   const styles = useStyles();
-  const look = disabled ? 'disabled' : status;
+  const appearance = disabled ? 'disabled' : status;
   return (
     <Touchable
       role="checkbox"
@@ -29,8 +29,8 @@ export function SetTick({ label, status, disabled, onPress }: SetTickProps): Rea
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.target, styles[look]]}>
-        <Icon icon={Check} color={ICON_COLORS[look]} size={18} strokeWidth={2.75} />
+      <View style={[styles.target, styles[appearance]]}>
+        <Icon icon={Check} color={ICON_COLORS[appearance]} size={18} strokeWidth={2.75} />
       </View>
     </Touchable>
   );

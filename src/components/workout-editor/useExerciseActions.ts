@@ -12,9 +12,9 @@ import type { ExerciseOutline } from './useExerciseOutline';
 import { useWorkoutEditor } from './workoutEditor';
 
 type ExerciseActions = {
-  moveBy: (offset: -1 | 1) => void;
+  moveByOffset: (offset: -1 | 1) => void;
   saveNote: (note: string) => void;
-  swapFor: (exercise: Exercise) => void;
+  swapExercise: (exercise: Exercise) => void;
   removeWithUndo: () => void;
 };
 
@@ -23,7 +23,7 @@ export function useExerciseActions({ id, exercise }: ExerciseOutline): ExerciseA
   const editor = useWorkoutEditor();
   const showUndoToast = useScreenUndoToast();
 
-  function swapFor(replacement: Exercise): void {
+  function swapExercise(replacement: Exercise): void {
     const workoutExercise = findWorkoutExercise(editor.getContent(), id);
     if (workoutExercise) {
       editor.swapExercise(workoutExercise, replacement);
@@ -42,10 +42,10 @@ export function useExerciseActions({ id, exercise }: ExerciseOutline): ExerciseA
   }
 
   return {
-    moveBy: offset => editor.updateContent(content => moveExercise(content, id, offset)),
+    moveByOffset: offset => editor.updateContent(content => moveExercise(content, id, offset)),
     saveNote: note =>
       editor.updateContent(content => updateExercise(content, id, item => ({ ...item, note }))),
-    swapFor,
+    swapExercise,
     removeWithUndo,
   };
 }

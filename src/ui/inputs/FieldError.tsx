@@ -4,17 +4,11 @@ import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout/Row';
 import { Text } from '@/ui/Text';
 
-type FieldErrorProps = { message: string; align?: 'left' | 'right' };
+type FieldErrorProps = { message: string };
 
-export function FieldError({ message, align = 'left' }: FieldErrorProps): ReactElement {
+export function FieldError({ message }: FieldErrorProps): ReactElement {
   return (
-    <Row
-      accessible
-      role="alert"
-      aria-live="polite"
-      gap="xs"
-      justify={align === 'right' ? 'flex-end' : 'flex-start'}
-    >
+    <Row accessible role="alert" aria-live="polite" gap="xs">
       <Icon icon={CircleAlert} color="error" size={14} />
       <Text variant="caption" color="error">
         {message}

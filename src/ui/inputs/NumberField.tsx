@@ -10,14 +10,7 @@ import { TextField, type TextFieldProps } from './TextField';
 
 type NumberFieldProps<Values extends FieldValues> = Pick<
   TextFieldProps,
-  | 'label'
-  | 'unit'
-  | 'placeholder'
-  | 'autoFocus'
-  | 'onSubmitEditing'
-  | 'style'
-  | 'testID'
-  | 'textVariant'
+  'label' | 'unit' | 'autoFocus' | 'style' | 'textVariant'
 > & {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;

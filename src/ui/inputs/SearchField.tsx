@@ -14,7 +14,6 @@ type SearchFieldProps = {
   clearLabel: string;
   value: string;
   onChangeText: (text: string) => void;
-  autoFocus?: boolean;
 };
 
 export function SearchField({ clearLabel, ...props }: SearchFieldProps): ReactElement {

@@ -8,14 +8,17 @@ import { Screen, type ScreenBodyProps } from './Screen';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 type ModalScreenProps = ScreenBodyProps &
-  ScreenHeaderProps & { closeLabel: string; onClose: () => void };
+  Pick<ScreenHeaderProps, 'title' | 'caption' | 'actions'> & {
+    closeLabel: string;
+    onClose: () => void;
+  };
 
 /** A page with `presentation: 'modal'`, which iOS already places below the status bar. */
 export function ModalScreen({
   title,
-  titleVariant,
+
   caption,
-  leading,
+
   actions,
   closeLabel,
   onClose,
@@ -28,9 +31,9 @@ export function ModalScreen({
       header={
         <ScreenHeader
           title={title}
-          titleVariant={titleVariant}
+
           caption={caption}
-          leading={leading}
+
           actions={
             <>
               {actions}

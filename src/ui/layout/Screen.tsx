@@ -11,7 +11,6 @@ export type ScreenBodyProps = {
   /** Actions, such as a Button or a ButtonRow, that stay above the keyboard and the home bar. */
   footer?: ReactNode;
   children: ReactNode;
-  testID?: string;
 };
 
 type ScreenProps = ScreenBodyProps & {
@@ -30,7 +29,6 @@ export function Screen({
   topInset,
   bottomInset,
   children,
-  testID,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -39,7 +37,7 @@ export function Screen({
   const footerOverlap = footer ? footerHeight : 0;
 
   return (
-    <View testID={testID} style={[styles.screen, { paddingTop: topInset ?? insets.top }]}>
+    <View style={[styles.screen, { paddingTop: topInset ?? insets.top }]}>
       {header}
       {scroll ? (
         <KeyboardAwareScrollView

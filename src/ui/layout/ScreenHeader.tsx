@@ -7,7 +7,7 @@ import { Stack } from './Stack';
 
 export type ScreenHeaderProps = {
   title: string;
-  titleVariant?: 'titleLarge' | 'title' | 'headline';
+  titleVariant?: 'titleLarge' | 'title';
   caption?: string;
   leading?: ReactNode;
   actions?: ReactNode;

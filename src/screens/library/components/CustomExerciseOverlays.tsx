@@ -1,5 +1,5 @@
 import Merge from 'lucide-react-native/icons/merge';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteCustomExercise, isExerciseInUse } from '@/application/customExercises';
@@ -58,7 +58,7 @@ export function CustomExerciseOverlays({
   const deleteAction = {
     label: t('common.delete'),
     description: t('customExercise.deleteDescription'),
-    icon: Trash2,
+    icon: Trash,
     onPress: () => onChangeOverlay('delete'),
   };
   const removalActions = canDelete ? [mergeAction, deleteAction] : [mergeAction];

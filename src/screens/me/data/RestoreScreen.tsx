@@ -28,7 +28,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'RestoreBackup'>): Rea
   const [isRestoring, setIsRestoring] = useState(false);
   const backup = reading.content;
 
-  function restore(confirmedBackup: Backup): void {
+  function applyBackup(confirmedBackup: Backup): void {
     if (save(() => restoreBackup(application, confirmedBackup))) {
       navigation.popTo('Tabs', { screen: 'Log' });
       showToast({ message: t('data.restore.done') });
@@ -46,7 +46,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'RestoreBackup'>): Rea
           onPress() {
             setIsRestoring(true);
             // The transaction blocks rendering, so the button shows its state first.
-            setTimeout(() => restore(backup));
+            setTimeout(() => applyBackup(backup));
           },
         },
       ]}

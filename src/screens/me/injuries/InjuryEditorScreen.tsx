@@ -50,7 +50,7 @@ export function InjuryEditorScreen({
     injuryTags.some(tag => tag === area.value),
   ).length;
 
-  function handleSave() {
+  function saveAndLeave() {
     if (!area.value) return;
     const id = injury?.id ?? createId();
     if (saveInjury({ ...getValues(), id, area: area.value, note: note.value.trim() }))
@@ -65,7 +65,7 @@ export function InjuryEditorScreen({
       footer={
         <EditorButtons
           canSave={area.value !== null}
-          onSave={handleSave}
+          onSave={saveAndLeave}
           onDelete={injury && (() => deleteInjury(injury) && leaveScreen())}
         />
       }

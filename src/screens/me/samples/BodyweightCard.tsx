@@ -12,12 +12,12 @@ import { Touchable } from '@/ui/Touchable';
 import { TrendSummary } from './TrendSummary';
 import { useSampleTrend } from './useSampleTrend';
 
-const metric = 'bodyweight';
+const METRIC = 'bodyweight';
 
 export function BodyweightCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const trend = useSampleTrend(metric);
+  const trend = useSampleTrend(METRIC);
   const unit = useWeightUnit();
   const today = useToday();
   const title = t('terms.healthMetric.bodyweight');
@@ -29,16 +29,16 @@ export function BodyweightCard(): ReactElement {
       <Touchable
         feedback="opacity"
         aria-label={[title, ...details].join(', ')}
-        onPress={() => navigation.navigate('HealthSamples', { metric })}
+        onPress={() => navigation.navigate('HealthSamples', { metric: METRIC })}
         style={styles.summary}
       >
-        <TrendSummary metric={metric} title={title} emptyText={t('samples.firstWeighIn')} />
+        <TrendSummary metric={METRIC} title={title} emptyText={t('samples.firstWeighIn')} />
       </Touchable>
       <IconButton
         icon={Plus}
         variant="primary"
         label={t('samples.add.bodyweight')}
-        onPress={() => navigation.navigate('SampleEditor', { metric })}
+        onPress={() => navigation.navigate('SampleEditor', { metric: METRIC })}
       />
     </Card>
   );

@@ -52,7 +52,7 @@ export function SampleEditorScreen({
   const { discardDialog, leaveScreen } = useDiscardPrompt(formState.isDirty);
   const isSleep = metric === 'sleepHours';
 
-  function handleSave() {
+  function saveAndLeave() {
     if (!input.isValid) return;
     const value = toStoredValue(metric, input.value, unit, sample?.value);
     const entry = { metric, value, date: date.value };
@@ -73,7 +73,7 @@ export function SampleEditorScreen({
       footer={
         <EditorButtons
           canSave={input.isValid}
-          onSave={handleSave}
+          onSave={saveAndLeave}
           onDelete={sample && (() => deleteSample(sample))}
         />
       }

@@ -18,11 +18,12 @@ export function Sparkline({ trend: { samples, latest, dayCount } }: SparklinePro
   const maxValue = Math.max(...values);
   const valueSpan = maxValue - Math.min(...values);
 
-  const scale = (fraction: number, length: number) =>
+  const toCoordinate = (fraction: number, length: number) =>
     DOT_RADIUS + fraction * (length - 2 * DOT_RADIUS);
-  const getX = (date: string) => scale(1 - countDaysBetween(date, latest.date) / dayCount, width);
+  const getX = (date: string) =>
+    toCoordinate(1 - countDaysBetween(date, latest.date) / dayCount, width);
   const getY = (value: number) =>
-    scale(valueSpan > 0 ? (maxValue - value) / valueSpan : 0.5, HEIGHT);
+    toCoordinate(valueSpan > 0 ? (maxValue - value) / valueSpan : 0.5, HEIGHT);
 
   return (
     <View

@@ -18,7 +18,7 @@ export function TimeRuler({ minutes, onChange }: TimeRulerProps): ReactElement {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
 
-  function selectAt({ x }: { x: number }) {
+  function selectMinutes({ x }: { x: number }) {
     const optionCount = SESSION_MINUTES_OPTIONS.length;
     const index = clamp(Math.floor((x / width) * optionCount), { min: 0, max: optionCount - 1 });
     onChange(SESSION_MINUTES_OPTIONS[index] ?? minutes);
@@ -28,8 +28,8 @@ export function TimeRuler({ minutes, onChange }: TimeRulerProps): ReactElement {
     Gesture.Pan()
       .runOnJS(true)
       .activeOffsetX([-PAN_ACTIVATION_OFFSET, PAN_ACTIVATION_OFFSET])
-      .onUpdate(selectAt),
-    Gesture.Tap().runOnJS(true).onStart(selectAt),
+      .onUpdate(selectMinutes),
+    Gesture.Tap().runOnJS(true).onStart(selectMinutes),
   );
 
   return (

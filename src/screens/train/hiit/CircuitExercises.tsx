@@ -46,20 +46,20 @@ export function CircuitExercises({ exerciseIds, onChange }: CircuitExercisesProp
 
   function listMenuActions({ exercise, index }: Selection): SheetAction[] {
     const otherIds = exerciseIds.filter((_, otherIndex) => otherIndex !== index);
-    const moveTo = (newIndex: number) => onChange(insertAt(otherIds, newIndex, exercise.id));
+    const moveExercise = (newIndex: number) => onChange(insertAt(otherIds, newIndex, exercise.id));
     return [
       { label: t('hiit.swap'), icon: ArrowLeftRight, onPress: () => setOverlay('swap') },
       {
         label: t('hiit.moveUp'),
         icon: ArrowUp,
         disabled: index === 0,
-        onPress: () => moveTo(index - 1),
+        onPress: () => moveExercise(index - 1),
       },
       {
         label: t('hiit.moveDown'),
         icon: ArrowDown,
         disabled: index === otherIds.length,
-        onPress: () => moveTo(index + 1),
+        onPress: () => moveExercise(index + 1),
       },
       { label: t('hiit.remove'), icon: Trash, onPress: () => onChange(otherIds) },
     ];

@@ -30,7 +30,7 @@ export function LineList<Item>({
   if (items.length === 0) {
     return null;
   }
-  const collapse = () => setIsExpanded(false);
+  const closeList = () => setIsExpanded(false);
   const showAll = { label: t('csvImport.showAll'), onPress: () => setIsExpanded(true) };
   return (
     <Card gap="sm">
@@ -43,8 +43,13 @@ export function LineList<Item>({
           {formatItem(item)}
         </Text>
       ))}
-      <PageModal visible={isExpanded} onClose={collapse}>
-        <ModalScreen title={title} closeLabel={t('common.close')} onClose={collapse} scroll={false}>
+      <PageModal visible={isExpanded} onClose={closeList}>
+        <ModalScreen
+          title={title}
+          closeLabel={t('common.close')}
+          onClose={closeList}
+          scroll={false}
+        >
           <FlashList
             data={items}
             contentContainerStyle={contentStyle}
