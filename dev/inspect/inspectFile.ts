@@ -37,12 +37,6 @@ export type Inspection = LoadResult & {
   records: Pick<PersonalRecord, 'exerciseId' | 'kind' | 'value'>[];
 };
 
-export class UnitRequiredError extends Error {
-  constructor() {
-    super('The file does not state its weight unit. Pass --unit kg or --unit lb.');
-  }
-}
-
 const DECIMAL_COUNT = 3;
 
 async function loadCsv(
@@ -52,7 +46,7 @@ async function loadCsv(
 ): Promise<LoadResult> {
   const preview = await previewImport(application, file);
   if (preview.isUnitRequired && !unit) {
-    throw new UnitRequiredError();
+    throw new Error('The file does not state its weight unit. Pass --unit kg or --unit lb.');
   }
   await runImport(application, preview, {
     unit: unit ?? 'kg',
