@@ -4,7 +4,7 @@ import { tokenizeExerciseName } from './exerciseName';
 const MIN_SIMILARITY = 0.6;
 
 export function isAssistedName(name: string): boolean {
-  return tokenizeExerciseName(name).includes('assisted');
+  return /\bassisted\b/i.test(name);
 }
 
 /** The Dice coefficient: 1 for the same words, and 0 when none is shared. */

@@ -1,5 +1,6 @@
 import { toLocalDate, type Timestamp } from '@/domain/calendar';
 import type { Exercise, Measurement } from '@/domain/exercise';
+import { isAssistedName } from '@/domain/exerciseSuggestion';
 import type { RowAdjustment } from '@/domain/fileProblem';
 import { LIMITS } from '@/domain/limits';
 import { clamp } from '@/domain/numberRange';
@@ -19,14 +20,16 @@ export type ConversionContext = {
 
 function convertSet(
   fileSet: FileSet,
-  fields: { id: string; completedAt: Timestamp; measurement: Measurement },
+  fields: { id: string; completedAt: Timestamp; measurement: Measurement; isAssisted: boolean },
   context: ConversionContext,
 ): SetEntry {
   const { line, kind, technique, rpe, seconds } = fileSet;
   const unit = fileSet.unit ?? context.unit;
   // Some lifters enter assistance as a negative weight.
   const weight = fields.measurement === 'assisted-reps' ? Math.abs(fileSet.weight) : fileSet.weight;
-  const weightKg = clamp(convertToKilograms(weight, unit), LIMITS.weightKg);
+  // As a load, assistance would add volume and set weight records, so only the note keeps it.
+  const hasWeightField = !fields.isAssisted || fields.measurement === 'assisted-reps';
+  const weightKg = hasWeightField ? clamp(convertToKilograms(weight, unit), LIMITS.weightKg) : 0;
   const reps = clamp(Math.floor(fileSet.reps), LIMITS.reps);
   const durationSec = clamp(Math.round(seconds), LIMITS.durationSec);
   const isTimedHold = fields.measurement === 'duration' && reps === 0 && durationSec > 0;
@@ -58,6 +61,11 @@ export function convertWorkout(workout: FileWorkout, context: ConversionContext)
   const exercises = workout.exercises.map((fileExercise, exerciseIndex) => {
     const exercise = context.getExerciseByName(fileExercise.name);
     const { measurement } = exercise;
+    const setFields = {
+      completedAt: startedAt,
+      measurement,
+      isAssisted: isAssistedName(fileExercise.name),
+    };
     const restSec = fileExercise.restSec ?? getDefaultRestSec(exercise);
     return {
       id: `${id}-${exerciseIndex}`,
@@ -68,7 +76,7 @@ export function convertWorkout(workout: FileWorkout, context: ConversionContext)
       repRange: null,
       sets: fileExercise.sets.map((fileSet, setIndex) => {
         const setId = `${id}-${exerciseIndex}-${setIndex}`;
-        return convertSet(fileSet, { id: setId, completedAt: startedAt, measurement }, context);
+        return convertSet(fileSet, { ...setFields, id: setId }, context);
       }),
     };
   });

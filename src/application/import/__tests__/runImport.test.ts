@@ -26,6 +26,11 @@ describe('sets', () => {
     ['a timed hold', 'Plank,1,0,0,0,60,', { reps: 1, durationSec: 60 }],
     ['cardio', 'Running,1,0,0,5,1800,', { reps: 0, durationSec: 1800, note: 'Distance: 5' }],
     ['negative assistance', 'Pull Up (Assisted),1,-20,8,0,0,', { weightKg: 20, note: '' }],
+    [
+      'assistance of an exercise that records added load',
+      'Band Assisted Pull Up,1,20,8,0,0,',
+      { weightKg: 0, note: '20 kg' },
+    ],
     ['reps over the limit', 'Push Up,1,0,150,0,0,', { reps: 100, note: '× 150' }],
     ['a weight over the limit', 'Leg Press,1,1200,5,0,0,', { weightKg: 1000, note: '1200 kg' }],
     ['a localised set type', 'Bench Press,É,60,8,0,0,', { note: 'Set Order: É' }],
