@@ -36,7 +36,7 @@ export function getCannedValue(metric: HealthMetric, date: LocalDate): number {
 export function createFakeHealthSource(): FakeHealthSource {
   const rationaleListeners = new Set<() => void>();
 
-  function respond<Value>(getResponse: () => Value): Promise<Value> {
+  function createResponse<Value>(getResponse: () => Value): Promise<Value> {
     return new Promise(resolve => {
       if (!source.isUnresponsive) resolve(getResponse());
     });
@@ -50,12 +50,12 @@ export function createFakeHealthSource(): FakeHealthSource {
     reads: [],
     openedSettingsCount: 0,
     requestRationale: () => rationaleListeners.forEach(listener => listener()),
-    connect: () => respond(() => source.availability),
-    requestAccess: () => respond(() => source.grantedMetrics),
-    listGrantedMetrics: () => respond(() => source.grantedMetrics),
+    connect: () => createResponse(() => source.availability),
+    requestAccess: () => createResponse(() => source.grantedMetrics),
+    listGrantedMetrics: () => createResponse(() => source.grantedMetrics),
     readDailyValue(metric, date) {
       source.reads.push({ metric, date });
-      return respond(() => source.getValue(metric, date));
+      return createResponse(() => source.getValue(metric, date));
     },
     openSettings() {
       source.openedSettingsCount += 1;

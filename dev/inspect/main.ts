@@ -24,7 +24,7 @@ function parseOptions(values: { unit?: string; now?: string }): InspectOptions {
 }
 
 /** Reads only the start, so that a file over the size limit is still refused at once. */
-async function startsLikeJson(path: string): Promise<boolean> {
+async function hasJsonPrefix(path: string): Promise<boolean> {
   const handle = await open(path);
   const { buffer } = await handle.read({ buffer: Buffer.alloc(PROBE_BYTE_COUNT) });
   await handle.close();
@@ -48,7 +48,7 @@ async function runCommand(): Promise<unknown> {
     byteCount: statSync(path).size,
     readText: () => readFile(path, 'utf8'),
   };
-  return inspectFile(file, (await startsLikeJson(path)) ? 'backup' : 'csv', parseOptions(values));
+  return inspectFile(file, (await hasJsonPrefix(path)) ? 'backup' : 'csv', parseOptions(values));
 }
 
 runCommand().then(

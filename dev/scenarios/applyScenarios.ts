@@ -11,12 +11,12 @@ import { addDemoHistory } from './demoHistory';
 import { addHealthSamples, addShortSleep } from './healthSamples';
 import { addKneeInjury } from './kneeInjury';
 import { addRoutines } from './routines';
-import { dismissMapHint } from './mapStates';
+import { dismissMapHint } from './mapHint';
 import { PROGRAM_SCENARIOS } from './programRuns';
 import type { Scenario } from './scenario';
 import { addDamagedRecord, markAsNewerFormat } from './storageFaults';
 import { addUnusualWorkouts } from './unusualWorkouts';
-import { clearWeeklyMinimums } from './weeklyTargets';
+import { clearWeeklyMinimums } from './volumeTargets';
 
 const SCENARIOS: Record<string, Scenario> = {
   ...PROGRAM_SCENARIOS,

@@ -1,15 +1,10 @@
 import { set as setDateParts } from 'date-fns/set';
 import type { Application } from '@/application/application';
-import {
-  addCalendarDays,
-  MINUTE_MS,
-  parseLocalDate,
-  toLocalDate,
-  type LocalDate,
-} from '@/domain/calendar';
+import { addCalendarDays, MINUTE_MS, parseLocalDate, type LocalDate } from '@/domain/calendar';
 import { createRandomSource, type RandomSource } from '@/domain/random';
 import type { FinishedWorkout, WorkoutExercise } from '@/domain/workout';
 import { createSet, getDefaultRestSec, planExercise, type SetValues } from '@/domain/workoutPlan';
+import { getToday } from '@/services/clock';
 import type { Scenario } from './scenario';
 
 type DemoLift = [exerciseId: string, setCount: number, finalWeightKg: number, reps: number];
@@ -130,7 +125,7 @@ function createDemoWorkout(day: DemoDay, date: LocalDate, context: DemoContext):
 
 /** Half a year of training that ended yesterday. */
 export const addDemoHistory: Scenario = application => {
-  const today = toLocalDate(application.services.clock.getTime());
+  const today = getToday(application.services.clock);
   const random = createRandomSource(1);
   const workouts = Array.from({ length: WEEK_COUNT }, (_, weeksAgo) =>
     DEMO_DAYS.map(day =>

@@ -1,4 +1,5 @@
-import { addCalendarDays, toLocalDate } from '@/domain/calendar';
+import { addCalendarDays } from '@/domain/calendar';
+import { getToday } from '@/services/clock';
 import type { Scenario } from './scenario';
 
 export const addKneeInjury: Scenario = ({ services, stores }) => {
@@ -9,7 +10,7 @@ export const addKneeInjury: Scenario = ({ services, stores }) => {
       area: 'knee',
       side: 'left',
       note: 'Sore at the bottom of a squat',
-      startDate: addCalendarDays(toLocalDate(services.clock.getTime()), -1),
+      startDate: addCalendarDays(getToday(services.clock), -1),
       status: 'active',
     },
   ]);

@@ -1,6 +1,7 @@
 import { saveRun, startProgram } from '@/application/programRuns';
-import { addCalendarDays, toLocalDate } from '@/domain/calendar';
+import { addCalendarDays } from '@/domain/calendar';
 import type { ProgramRun } from '@/domain/programRun';
+import { getToday } from '@/services/clock';
 import type { Scenario } from './scenario';
 
 /** Starts `templateId` `startOffsetDays` from today, then applies `overrides` to its run. */
@@ -10,7 +11,7 @@ export function createProgramScenario(
   startOffsetDays = 0,
 ): Scenario {
   return application => {
-    const today = toLocalDate(application.services.clock.getTime());
+    const today = getToday(application.services.clock);
     const startDate = addCalendarDays(today, startOffsetDays);
     const run = startProgram(application, { templateId, startDate, exerciseSwaps: {} });
     saveRun(application.stores, { ...run, ...overrides });

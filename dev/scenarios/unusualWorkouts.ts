@@ -1,27 +1,28 @@
 import type { Application } from '@/application/application';
 import { createPastWorkout, saveEditedWorkout } from '@/application/finishedWorkoutEditing';
-import { addCalendarDays, MINUTE_MS, toLocalDate } from '@/domain/calendar';
+import { addCalendarDays, MINUTE_MS } from '@/domain/calendar';
 import type { SetEntry } from '@/domain/workout';
 import { createSet } from '@/domain/workoutPlan';
+import { getToday } from '@/services/clock';
 import type { Scenario } from './scenario';
 
-type ExerciseSketch = {
+type ExerciseSpec = {
   exerciseId: string;
   sets: Partial<SetEntry>[];
   note?: string;
   supersetId?: string;
 };
-type WorkoutSketch = {
+type WorkoutSpec = {
   name: string;
   note?: string;
   daysAgo: number;
   minutes: number;
-  exercises: ExerciseSketch[];
+  exercises: ExerciseSpec[];
 };
 
 const INTERVAL = { reps: 0, durationSec: 40 };
 
-const WORKOUTS: WorkoutSketch[] = [
+const WORKOUTS: WorkoutSpec[] = [
   {
     name: 'Saturday heavy full body session with the whole powerlifting club',
     note: 'Slept well. Bar speed was good until the last squat, so add 2.5 kg next time.',
@@ -53,12 +54,12 @@ const WORKOUTS: WorkoutSketch[] = [
   },
 ];
 
-function saveSketch(application: Application, sketch: WorkoutSketch): void {
+function saveWorkoutSpec(application: Application, spec: WorkoutSpec): void {
   const { clock, createId } = application.services;
-  const { name, note = '', daysAgo, minutes } = sketch;
-  const date = addCalendarDays(toLocalDate(clock.getTime()), -daysAgo);
+  const { name, note = '', daysAgo, minutes } = spec;
+  const date = addCalendarDays(getToday(clock), -daysAgo);
   const workout = createPastWorkout(application, name, date);
-  const exercises = sketch.exercises.map(({ exerciseId, sets, ...fields }) => ({
+  const exercises = spec.exercises.map(({ exerciseId, sets, ...fields }) => ({
     id: createId(),
     exerciseId,
     note: '',
@@ -77,4 +78,4 @@ function saveSketch(application: Application, sketch: WorkoutSketch): void {
 
 /** A workout with long text, extreme numbers and every kind of set, and one of HIIT intervals. */
 export const addUnusualWorkouts: Scenario = application =>
-  WORKOUTS.forEach(sketch => saveSketch(application, sketch));
+  WORKOUTS.forEach(spec => saveWorkoutSpec(application, spec));

@@ -4,7 +4,7 @@ import { removeById, upsertById } from '@/domain/collections';
 import { createDuplicateFinder } from '@/domain/customExercise';
 import type { Exercise } from '@/domain/exercise';
 import { listExerciseIds, type FinishedWorkout, type WorkoutExercise } from '@/domain/workout';
-import { conformSetValues, planExercise } from '@/domain/workoutPlan';
+import { conformRepRange, conformSetValues } from '@/domain/workoutPlan';
 import type { Application } from './application';
 
 /** Reads every finished workout that has `exerciseId`. */
@@ -26,20 +26,19 @@ export function createCatalogDuplicateFinder(
 
 /** Gives the routines and the pending sets of `exercise` the targets of its new measurement. */
 function conformTargets({ stores }: Application, exercise: Exercise): void {
-  const defaultRepRange = planExercise(exercise).repRange;
-  const conformRepRange = <Entry extends Pick<WorkoutExercise, 'exerciseId' | 'repRange'>>(
+  const conformEntry = <Entry extends Pick<WorkoutExercise, 'exerciseId' | 'repRange'>>(
     entry: Entry,
   ): Entry =>
     entry.exerciseId === exercise.id
-      ? { ...entry, repRange: defaultRepRange && (entry.repRange ?? defaultRepRange) }
+      ? { ...entry, repRange: conformRepRange(entry.repRange, exercise) }
       : entry;
 
   stores.routines.updateValue(routines =>
-    routines.map(routine => ({ ...routine, exercises: routine.exercises.map(conformRepRange) })),
+    routines.map(routine => ({ ...routine, exercises: routine.exercises.map(conformEntry) })),
   );
   stores.activeWorkout.updateWorkout(workout => ({
     ...workout,
-    exercises: workout.exercises.map(conformRepRange).map(entry => ({
+    exercises: workout.exercises.map(conformEntry).map(entry => ({
       ...entry,
       sets: entry.sets.map(set =>
         entry.exerciseId === exercise.id && !set.done ? conformSetValues(set, exercise) : set,
@@ -69,7 +68,6 @@ export function isExerciseInUse({ stores }: Application, exerciseId: string): bo
     activeWorkout ? listExerciseIds(activeWorkout) : [],
     ...stores.routines.getValue().map(routine => routine.exercises.map(entry => entry.exerciseId)),
     ...stores.hiitCircuits.getValue().map(circuit => circuit.exerciseIds),
-    ...stores.programRuns.getValue().map(run => Object.values(run.exerciseSwaps)),
     ...stores.programRuns.getValue().map(run => Object.values(run.exerciseSwaps)),
   ].some(exerciseIds => exerciseIds.includes(exerciseId));
 }

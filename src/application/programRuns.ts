@@ -1,5 +1,4 @@
 import { getProgramTemplate } from '@/content/programs/programTemplates';
-import { toLocalDate, type LocalDate } from '@/domain/calendar';
 import { upsertById } from '@/domain/collections';
 import {
   abandonActiveRun,
@@ -9,12 +8,9 @@ import {
   type ProgramRun,
 } from '@/domain/programRun';
 import type { FinishedWorkout, Workout } from '@/domain/workout';
+import { getToday } from '@/services/clock';
 import type { Stores } from '@/stores/stores';
 import type { Application } from './application';
-
-function getToday({ services }: Application): LocalDate {
-  return toLocalDate(services.clock.getTime());
-}
 
 export function saveRun(stores: Stores, run: ProgramRun): void {
   stores.programRuns.updateValue(runs => upsertById(runs, run));
@@ -34,20 +30,25 @@ export function startProgram(
     status: 'active',
   };
   application.stores.programRuns.updateValue(runs => [
-    ...abandonActiveRun(runs, getToday(application)),
+    ...abandonActiveRun(runs, getToday(application.services.clock)),
     run,
   ]);
   return run;
 }
 
 export function leaveProgram(application: Application): void {
-  application.stores.programRuns.updateValue(runs => abandonActiveRun(runs, getToday(application)));
+  application.stores.programRuns.updateValue(runs =>
+    abandonActiveRun(runs, getToday(application.services.clock)),
+  );
 }
 
 /** Returns a function that undoes the skip, unless a run has changed since. */
 export function skipProgramDay(application: Application, run: ProgramRun): () => void {
   const { stores } = application;
-  saveRun(stores, advanceRun(run, getProgramTemplate(run.templateId), getToday(application)));
+  saveRun(
+    stores,
+    advanceRun(run, getProgramTemplate(run.templateId), getToday(application.services.clock)),
+  );
   const runsAfterSkip = stores.programRuns.getValue();
   return () => {
     if (stores.programRuns.getValue() === runsAfterSkip) {

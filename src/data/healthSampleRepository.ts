@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { getYearKey, type LocalDate } from '@/domain/calendar';
 import { groupBy, removeById } from '@/domain/collections';
-import { selectDailySamples, type HealthMetric, type HealthSample } from '@/domain/healthSample';
+import {
+  HEALTH_METRICS,
+  selectDailySamples,
+  type HealthMetric,
+  type HealthSample,
+} from '@/domain/healthSample';
 import { readList, writeList, type Database } from './database';
 import { healthSampleSchema } from './schemas/profileSchemas';
 import type { StoredRecord } from './storedRecord';
@@ -11,6 +16,8 @@ export type HealthSampleRepository = {
   findDailySample: (metric: HealthMetric, date: LocalDate) => HealthSample | undefined;
   /** Returns manual and imported samples from `firstDate` on, or of all time. */
   listSamples: (metric: HealthMetric, firstDate?: LocalDate) => HealthSample[];
+  /** Reads the samples of every metric and year, so it is for exports and restores. */
+  listAllSamples: () => HealthSample[];
   /** Returns whole years of samples, newest year first, until it has `minCount` or all of them. */
   listRecentSamples: (metric: HealthMetric, minCount: number) => HealthSample[];
   /** Each sample replaces the one with the same metric, date and source. */
@@ -41,6 +48,13 @@ function getKeyOfSample({ metric, date }: Pick<HealthSample, 'metric' | 'date'>)
 export function createHealthSampleRepository(database: Database): HealthSampleRepository {
   const readSamples = (key: string) => readList(database, getSamplesRecord(key));
 
+  function listSamples(metric: HealthMetric, firstDate: LocalDate = ''): HealthSample[] {
+    return readList(database, yearsRecord)
+      .filter(year => year >= getYearKey(firstDate))
+      .flatMap(year => readSamples(getSamplesKey(metric, year)))
+      .filter(sample => sample.date >= firstDate);
+  }
+
   function saveSamples(samples: readonly HealthSample[]): void {
     for (const [key, newSamples] of groupBy(samples, getKeyOfSample)) {
       const samplesByDateAndSource = new Map(
@@ -60,11 +74,8 @@ export function createHealthSampleRepository(database: Database): HealthSampleRe
       const samples = readSamples(getKeyOfSample({ metric, date }));
       return selectDailySamples(samples.filter(sample => sample.date === date))[0];
     },
-    listSamples: (metric, firstDate = '') =>
-      readList(database, yearsRecord)
-        .filter(year => year >= getYearKey(firstDate))
-        .flatMap(year => readSamples(getSamplesKey(metric, year)))
-        .filter(sample => sample.date >= firstDate),
+    listSamples,
+    listAllSamples: () => HEALTH_METRICS.flatMap(metric => listSamples(metric)),
     listRecentSamples(metric, minCount) {
       const samples: HealthSample[] = [];
       for (const year of [...readList(database, yearsRecord)].reverse()) {

@@ -2,12 +2,7 @@ import { addCalendarDays, countDaysBetween, type LocalDate } from './calendar';
 import { compareKeys } from './collections';
 import type { NumberRule } from './numberInput';
 import { roundToDecimals } from './numberRange';
-import {
-  convertFromKilograms,
-  convertToKilograms,
-  toDisplayWeight,
-  type WeightUnit,
-} from './units';
+import { convertFromKilograms, toDisplayWeight, toStoredWeight, type WeightUnit } from './units';
 
 export const HEALTH_METRICS = ['bodyweight', 'sleepHours', 'restingHr', 'hrv'] as const;
 export type HealthMetric = (typeof HEALTH_METRICS)[number];
@@ -69,10 +64,12 @@ export function toStoredValue(
   unit: WeightUnit,
   previousValue?: number,
 ): number {
-  if (previousValue !== undefined && toDisplayValue(metric, previousValue, unit) === typedValue) {
-    return previousValue;
+  if (metric === 'bodyweight') {
+    return toStoredWeight(typedValue, unit, previousValue);
   }
-  return metric === 'bodyweight' ? convertToKilograms(typedValue, unit) : typedValue;
+  return previousValue !== undefined && toDisplayValue(metric, previousValue, unit) === typedValue
+    ? previousValue
+    : typedValue;
 }
 
 export const TREND_DAY_COUNT = 30;

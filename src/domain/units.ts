@@ -26,6 +26,13 @@ export function toDisplayWeight(weightKg: number, unit: WeightUnit): number {
   return isExact ? typedWeight : roundToDecimals(weight, 1);
 }
 
+/** Returns the kilograms to store. Retyping the rounded display value keeps `previousKg` exactly. */
+export function toStoredWeight(typedWeight: number, unit: WeightUnit, previousKg?: number): number {
+  return previousKg !== undefined && toDisplayWeight(previousKg, unit) === typedWeight
+    ? previousKg
+    : convertToKilograms(typedWeight, unit);
+}
+
 /** Returns the rule for a weight that is typed in `unit`. */
 export function getWeightRule(unit: WeightUnit): NumberRule {
   return { ...LIMITS.weightKg, max: toDisplayWeight(LIMITS.weightKg.max, unit) };

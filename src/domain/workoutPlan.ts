@@ -2,6 +2,7 @@ import { sumBy } from './collections';
 import type { Exercise, ExerciseLookup } from './exercise';
 import { LIMITS } from './limits';
 import { clamp, type NumberRange } from './numberRange';
+import { isRegularSet } from './setTypes';
 import type { ProgramPosition, SetEntry, Workout, WorkoutSource } from './workout';
 
 /** An exercise with its targets, as in a generated session, a routine or a program day. */
@@ -70,17 +71,24 @@ export function planExercise(exercise: Exercise, setCount = DEFAULT_SET_COUNT): 
   };
 }
 
+/** A timed exercise has no rep range, and any other keeps `repRange` or takes its default. */
+export function conformRepRange(
+  repRange: NumberRange | null,
+  exercise: Exercise,
+): NumberRange | null {
+  const defaultRepRange = getDefaultRepRange(exercise);
+  return defaultRepRange && (repRange ?? defaultRepRange);
+}
+
 /** Returns `planned` with `replacement` as its exercise, keeping its targets and its superset. */
 export function replacePlannedExercise(
   planned: PlannedExercise,
   replacement: Exercise,
 ): PlannedExercise {
-  const defaultRepRange = getDefaultRepRange(replacement);
   return {
     exerciseId: replacement.id,
     setCount: planned.setCount,
-    // A timed exercise has no rep range to keep or to receive.
-    repRange: defaultRepRange && (planned.repRange ?? defaultRepRange),
+    repRange: conformRepRange(planned.repRange, replacement),
     supersetId: planned.supersetId,
   };
 }
@@ -88,8 +96,7 @@ export function replacePlannedExercise(
 /** Returns the exercises of `workout` as a plan. Warm-up sets and drop sets are not counted. */
 export function toPlannedExercises(workout: Workout): PlannedExercise[] {
   return workout.exercises.map(({ exerciseId, sets, repRange, supersetId }) => {
-    const workingSets = sets.filter(set => set.kind === 'working' && set.technique !== 'drop');
-    const setCount = clamp(workingSets.length, LIMITS.setCount);
+    const setCount = clamp(sets.filter(isRegularSet).length, LIMITS.setCount);
     return { exerciseId, setCount, repRange, supersetId };
   });
 }
@@ -144,9 +151,7 @@ export function prefillSets(
   };
   const warmUpSets = previousSets.filter(set => set.kind === 'warmup');
   // A drop set is lighter by design, so it is no guide for a regular set.
-  const workingSets = previousSets.filter(
-    set => set.kind === 'working' && set.technique !== 'drop' && set.reps > 0,
-  );
+  const workingSets = previousSets.filter(set => isRegularSet(set) && set.reps > 0);
   const workingValues = Array.from(
     { length: planned.setCount },
     (_, index) => workingSets[index] ?? workingSets.at(-1) ?? firstTimeValues,

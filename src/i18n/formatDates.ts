@@ -11,14 +11,19 @@ import { i18n } from './i18n';
 
 const DATE_PATTERNS = { short: 'd MMM', medium: 'EEE d MMM', long: 'EEEE d MMMM' } as const;
 
+/** Formats `date` with the date-fns `pattern`, followed by the year unless it is today's. */
+export function formatDatePattern(date: LocalDate, today: LocalDate, pattern: string): string {
+  const yearPattern = getYearKey(date) === getYearKey(today) ? '' : ' yyyy';
+  return format(parseLocalDate(date), pattern + yearPattern);
+}
+
 /** Returns `21 Jan`, `Thu 21 Jan` or `Thursday 21 January`, with the year unless it is today's. */
 export function formatDate(
   date: LocalDate,
   today: LocalDate,
   style: keyof typeof DATE_PATTERNS = 'medium',
 ): string {
-  const yearPattern = getYearKey(date) === getYearKey(today) ? '' : ' yyyy';
-  return format(parseLocalDate(date), DATE_PATTERNS[style] + yearPattern);
+  return formatDatePattern(date, today, DATE_PATTERNS[style]);
 }
 
 /** Returns `Today`, `Yesterday` or the date. */

@@ -3,20 +3,19 @@ import {
   countDaysBetween,
   getMonthKey,
   getWeekRange,
-  getYearKey,
   parseLocalDate,
   type DateRange,
   type LocalDate,
 } from '@/domain/calendar';
+import { formatDatePattern } from './formatDates';
 import { i18n } from './i18n';
 
 /** Returns `18 – 24 January` or `28 Dec – 3 Jan`, with the year unless it is today's. */
 export function formatDateRange({ first, last }: DateRange, today: LocalDate): string {
   const [firstPattern, lastPattern] =
     getMonthKey(first) === getMonthKey(last) ? ['d', 'd MMMM'] : ['d MMM', 'd MMM'];
-  const yearPattern = getYearKey(last) === getYearKey(today) ? '' : ' yyyy';
   const firstText = format(parseLocalDate(first), firstPattern);
-  return `${firstText} – ${format(parseLocalDate(last), lastPattern + yearPattern)}`;
+  return `${firstText} – ${formatDatePattern(last, today, lastPattern)}`;
 }
 
 /** Returns `This week`, `Last week` or the dates of `week`. */

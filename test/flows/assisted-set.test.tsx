@@ -1,5 +1,6 @@
+import { createEarlierWorkout } from '@test/fixtures/history';
 import { screen } from '@testing-library/react-native';
-import { createPastWorkoutFixture, repeatSet } from '@test/fixtures/workouts';
+import { repeatSet } from '@test/fixtures/workouts';
 import { enterText } from '@test/support/renderApp';
 import { openRunner, readSetValues, tickSet } from '@test/support/runner';
 
@@ -7,7 +8,7 @@ const SET_1 = 'Assisted pull-up set 1';
 
 function openAfterReps(reps: number) {
   const sets = repeatSet(3, { weightKg: 30, reps });
-  const history = [createPastWorkoutFixture({ 'assisted-pull-up': sets })];
+  const history = [createEarlierWorkout(3, { 'assisted-pull-up': sets })];
   return openRunner(['assisted-pull-up'], { history });
 }
 

@@ -1,12 +1,13 @@
+import { createEarlierWorkout } from '@test/fixtures/history';
 import { screen } from '@testing-library/react-native';
-import { createPastWorkoutFixture, repeatSet } from '@test/fixtures/workouts';
+import { repeatSet } from '@test/fixtures/workouts';
 import { pressButton } from '@test/support/renderApp';
 import { openRunner, readSetValues } from '@test/support/runner';
 
 /** The range is 5 to 8. Each item of `repCounts` is one earlier workout at 100 kg. */
 function openBenchAfter(repCounts: number[]) {
   const history = repCounts.map((reps, index) =>
-    createPastWorkoutFixture({ 'barbell-bench-press': repeatSet(3, { reps }) }, index + 2),
+    createEarlierWorkout(index + 2, { 'barbell-bench-press': repeatSet(3, { reps }) }),
   );
   return openRunner(['barbell-bench-press'], { history });
 }

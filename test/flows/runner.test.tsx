@@ -1,7 +1,8 @@
+import { createEarlierWorkout } from '@test/fixtures/history';
 import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
-import { createPastWorkoutFixture, repeatSet } from '@test/fixtures/workouts';
+import { repeatSet } from '@test/fixtures/workouts';
 import {
   advanceTime,
   enterText,
@@ -30,7 +31,7 @@ const [SET_1, SET_2, SET_3] = [1, 2, 3].map(number => `Bench press set ${number}
 
 /** Three sets of 95 kg × 6 last time, which the Runner proposes as 95 kg × 7. */
 function openBench(otherExerciseIds: string[] = []) {
-  const history = [createPastWorkoutFixture({ [BENCH]: repeatSet(3, { weightKg: 95, reps: 6 }) })];
+  const history = [createEarlierWorkout(3, { [BENCH]: repeatSet(3, { weightKg: 95, reps: 6 }) })];
   return openRunner([BENCH, ...otherExerciseIds], { history });
 }
 

@@ -1,4 +1,4 @@
-import { createPastWorkoutFixture } from '@test/fixtures/workouts';
+import { createEarlierWorkout } from '@test/fixtures/history';
 import { openTestApplication } from '@test/support/openTestApplication';
 import { startProgram } from '@/application/programRuns';
 import { startWorkout } from '@/application/workoutLifecycle';
@@ -9,7 +9,7 @@ const BENCH = 'barbell-bench-press';
 /** Logs one set of 100 kg × `reps` that had `repRange` as its target. */
 function openWithBenchSet(reps, repRange) {
   const application = openTestApplication();
-  const workout = createPastWorkoutFixture({ [BENCH]: [{ reps }] });
+  const workout = createEarlierWorkout(3, { [BENCH]: [{ reps }] });
   const exercises = workout.exercises.map(exercise => ({ ...exercise, repRange }));
   application.stores.history.getValue().saveWorkouts([{ ...workout, exercises }]);
   return application;

@@ -5,7 +5,7 @@ import { finishWorkout, startWorkout } from '../workoutLifecycle';
 
 const FREE_PLAN = { name: 'Secret name', source: 'free', exercises: [] } as const;
 
-function setUp(overrides = {}) {
+function openWithAnalytics(overrides = {}) {
   const application = openTestApplication(overrides);
   const { analytics, connectivity } = application.services;
   startAnalytics(application);
@@ -24,7 +24,7 @@ function setUp(overrides = {}) {
 }
 
 it('sends nothing while offline', () => {
-  const { services, recordOpen } = setUp();
+  const { services, recordOpen } = openWithAnalytics();
   recordOpen();
 
   services.connectivity.setConnected(false);
@@ -33,7 +33,7 @@ it('sends nothing while offline', () => {
 });
 
 it('sends each queued event once when the phone connects', () => {
-  const { recordOpen, connect } = setUp();
+  const { recordOpen, connect } = openWithAnalytics();
   recordOpen();
 
   connect();
@@ -42,14 +42,14 @@ it('sends each queued event once when the phone connects', () => {
 });
 
 it('keeps the queue across a restart', () => {
-  const { services, recordOpen } = setUp();
+  const { services, recordOpen } = openWithAnalytics();
   recordOpen();
 
-  expect(setUp({ keyValueStore: services.keyValueStore }).connect()).toHaveLength(1);
+  expect(openWithAnalytics({ keyValueStore: services.keyValueStore }).connect()).toHaveLength(1);
 });
 
 it('keeps the newest 200 events', () => {
-  const { application, connect } = setUp();
+  const { application, connect } = openWithAnalytics();
   for (let index = 1; index <= 205; index += 1) {
     recordEvent(application, { name: 'screen_view', routeName: `Route${index}` });
   }
@@ -60,7 +60,7 @@ it('keeps the newest 200 events', () => {
 });
 
 it('drops a batch that fails to send', () => {
-  const { services, recordOpen, connect } = setUp();
+  const { services, recordOpen, connect } = openWithAnalytics();
   recordOpen();
   services.analytics.isFailing = true;
   connect();
@@ -71,7 +71,7 @@ it('drops a batch that fails to send', () => {
 });
 
 it('drops an event that cannot be stored', () => {
-  const { services, recordOpen, connect } = setUp();
+  const { services, recordOpen, connect } = openWithAnalytics();
   services.keyValueStore.failWritesAfter(0);
 
   recordOpen();
@@ -80,7 +80,7 @@ it('drops an event that cannot be stored', () => {
 });
 
 it('replaces a damaged queue', () => {
-  const { services, recordOpen, connect } = setUp();
+  const { services, recordOpen, connect } = openWithAnalytics();
   services.keyValueStore.set('analytics/queue', '{"events":');
 
   recordOpen();
@@ -89,7 +89,7 @@ it('replaces a damaged queue', () => {
 });
 
 it('erases the queue and the identifier on opt-out, and stores no later event', () => {
-  const { services, recordOpen, setAnalytics } = setUp();
+  const { services, recordOpen, setAnalytics } = openWithAnalytics();
   recordOpen();
 
   setAnalytics(false);
@@ -99,7 +99,7 @@ it('erases the queue and the identifier on opt-out, and stores no later event', 
 });
 
 it('records a finished workout without its contents', () => {
-  const { application, connect } = setUp();
+  const { application, connect } = openWithAnalytics();
   startWorkout(application, FREE_PLAN);
 
   finishWorkout(application);
@@ -108,7 +108,7 @@ it('records a finished workout without its contents', () => {
 });
 
 it('records nothing for editing or discarding a workout', () => {
-  const { application, stores, connect } = setUp();
+  const { application, stores, connect } = openWithAnalytics();
   startWorkout(application, FREE_PLAN);
 
   stores.activeWorkout.updateWorkout(workout => ({ ...workout, note: 'Heavy' }));

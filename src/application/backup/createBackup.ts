@@ -1,7 +1,6 @@
 import type { Application } from '@/application/application';
 import { BACKUP_APP_NAME, type Backup } from '@/data/backup/backup';
 import { FORMAT_VERSION } from '@/data/formatVersion';
-import { HEALTH_METRICS } from '@/domain/healthSample';
 
 export function createBackup({ services, stores }: Application): Backup {
   return {
@@ -18,9 +17,7 @@ export function createBackup({ services, stores }: Application): Backup {
     programRuns: stores.programRuns.getValue(),
     routines: stores.routines.getValue(),
     volumeTargets: stores.volumeTargets.getValue(),
-    healthSamples: HEALTH_METRICS.flatMap(metric =>
-      stores.healthSamples.getValue().listSamples(metric),
-    ),
+    healthSamples: stores.healthSamples.getValue().listAllSamples(),
     activeWorkout: stores.activeWorkout.getValue().workout,
     workouts: stores.history.getValue().listAllWorkouts(),
   };

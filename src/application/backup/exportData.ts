@@ -3,6 +3,7 @@ import { formatBackup } from '@/data/backup/backup';
 import { ignoreStorageWriteError } from '@/data/errors';
 import type { WorkoutHistory } from '@/data/history/workoutHistory';
 import { addCalendarDays, toLocalDate, type LocalDate, type Timestamp } from '@/domain/calendar';
+import { getToday } from '@/services/clock';
 import { createBackup } from './createBackup';
 
 const REMINDER_DAY_COUNT = 30;
@@ -22,7 +23,7 @@ export async function exportBackup(application: Application): Promise<void> {
 export async function exportWorkoutCsv({ services, stores }: Application): Promise<void> {
   const { formatWorkoutCsv } = await import('@/data/backup/workoutCsv');
   await services.fileSharing.shareFile({
-    name: `sinew-workouts-${toLocalDate(services.clock.getTime())}.csv`,
+    name: `sinew-workouts-${getToday(services.clock)}.csv`,
     mimeType: 'text/csv',
     text: formatWorkoutCsv(
       stores.history.getValue().listAllWorkouts(),

@@ -2,10 +2,10 @@ import type { Application } from '@/application/application';
 import { MAX_BACKUP_MB, readPickedFile } from '@/application/readPickedFile';
 import { parseBackup, type Backup } from '@/data/backup/backup';
 import { activeWorkoutRecord } from '@/data/recordDefinitions';
-import { toLocalDate } from '@/domain/calendar';
-import { HEALTH_METRICS, type HealthSample } from '@/domain/healthSample';
+import type { HealthSample } from '@/domain/healthSample';
 import { abandonActiveRun, findActiveRun } from '@/domain/programRun';
 import type { Settings } from '@/domain/settings';
+import { getToday } from '@/services/clock';
 import type { PickedFile } from '@/services/fileSharing';
 import type { RecordStore } from '@/stores/valueStore';
 
@@ -29,9 +29,7 @@ const getSampleKey = ({ metric, date, source }: HealthSample) => `${metric} ${da
 /** Returns `backup` without the records that this phone has, whose versions may be newer. */
 export function selectMissingRecords({ stores }: Application, backup: Backup): Backup {
   const history = stores.history.getValue();
-  const storedSamples = HEALTH_METRICS.flatMap(metric =>
-    stores.healthSamples.getValue().listSamples(metric),
-  );
+  const storedSamples = stores.healthSamples.getValue().listAllSamples();
   const canRestoreActiveWorkout =
     backup.activeWorkout !== null &&
     !stores.activeWorkout.getValue().workout &&
@@ -82,7 +80,7 @@ export function restoreBackup(application: Application, backup: Backup): void {
   const { services, database, stores } = application;
   const missing = selectMissingRecords(application, backup);
   const programRuns = findActiveRun(stores.programRuns.getValue())
-    ? abandonActiveRun(missing.programRuns, toLocalDate(services.clock.getTime()))
+    ? abandonActiveRun(missing.programRuns, getToday(services.clock))
     : missing.programRuns;
 
   database.transact(() => {

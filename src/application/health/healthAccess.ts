@@ -2,7 +2,7 @@ import type { Application } from '@/application/application';
 import type { HealthImportProblem } from '@/domain/healthImport';
 import type { HealthMetric } from '@/domain/healthSample';
 import type { HealthSource } from '@/services/healthSource';
-import { limitDuration } from './limitDuration';
+import { applyTimeout } from './applyTimeout';
 
 export type HealthAccess =
   | { grantedMetrics: readonly HealthMetric[]; problem?: undefined }
@@ -13,7 +13,7 @@ async function queryAccess(
   listMetrics: () => Promise<readonly HealthMetric[]>,
 ): Promise<HealthAccess> {
   try {
-    const availability = await limitDuration(source.connect());
+    const availability = await applyTimeout(source.connect());
     if (availability !== 'available') {
       return { problem: availability };
     }
@@ -32,7 +32,7 @@ export function requestHealthAccess({ services }: Application): Promise<HealthAc
 /** Returns the current permissions without a dialog. Never rejects. */
 export function checkHealthAccess({ services }: Application): Promise<HealthAccess> {
   const { healthSource } = services;
-  return queryAccess(healthSource, () => limitDuration(healthSource.listGrantedMetrics()));
+  return queryAccess(healthSource, () => applyTimeout(healthSource.listGrantedMetrics()));
 }
 
 /** Turns the import off, and keeps the samples. `problem` is the reason to show, if any. */

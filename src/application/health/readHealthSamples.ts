@@ -2,7 +2,7 @@ import type { Application } from '@/application/application';
 import { addCalendarDays, type LocalDate } from '@/domain/calendar';
 import { isPlausibleValue, type HealthMetric, type HealthSample } from '@/domain/healthSample';
 import { HealthRateLimitError } from '@/services/healthSource';
-import { limitDuration, TimeoutError } from './limitDuration';
+import { applyTimeout, TimeoutError } from './applyTimeout';
 
 type ReadRequest = {
   metrics: readonly HealthMetric[];
@@ -34,7 +34,7 @@ export async function readHealthSamples(
         return { samples, failedDate: date };
       }
       try {
-        const value = await limitDuration(services.healthSource.readDailyValue(metric, date));
+        const value = await applyTimeout(services.healthSource.readDailyValue(metric, date));
         if (value !== undefined && isPlausibleValue(metric, value)) {
           samples.push({ id: services.createId(), metric, value, date, source: 'health' });
         }

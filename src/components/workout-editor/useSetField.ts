@@ -3,12 +3,7 @@ import { useController } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { LIMITS } from '@/domain/limits';
 import { readNumberInput } from '@/domain/numberInput';
-import {
-  convertToKilograms,
-  getWeightRule,
-  toDisplayWeight,
-  type WeightUnit,
-} from '@/domain/units';
+import { getWeightRule, toStoredWeight, type WeightUnit } from '@/domain/units';
 import {
   enterSetValue,
   findSet,
@@ -72,9 +67,7 @@ export function useSetField(options: SetFieldOptions): SetFieldState {
       return readNumberInput(text, LIMITS[field]);
     }
     const weight = readNumberInput(normalizeText(text), getWeightRule(unit));
-    const storedKg = findSet(snapshot, setId)?.set.weightKg ?? 0;
-    // Retyping the rounded display value must not replace the stored kilograms.
-    return weight === toDisplayWeight(storedKg, unit) ? storedKg : convertToKilograms(weight, unit);
+    return toStoredWeight(weight, unit, findSet(snapshot, setId)?.set.weightKg);
   }
 
   function handleChangeText(text: string): void {

@@ -61,8 +61,9 @@ export function formatWorkoutCsv(
     });
   });
   // Every text is quoted, so that a spreadsheet that splits at semicolons finds no formula inside.
-  const quotes = (value: unknown) => typeof value === 'string' && value !== '';
+  const needsQuotes = (value: unknown) => typeof value === 'string' && value !== '';
   return (
-    BYTE_ORDER_MARK + Papa.unparse({ fields, data }, { escapeFormulae: FORMULA_START, quotes })
+    BYTE_ORDER_MARK +
+    Papa.unparse({ fields, data }, { escapeFormulae: FORMULA_START, quotes: needsQuotes })
   );
 }

@@ -56,14 +56,14 @@ function isDayFirst(linesByText: ReadonlyMap<string, number>): boolean {
 }
 
 function listDateFormats(numericPattern: string): DateFormat[] {
-  const withYear = (pattern: string, locale: Locale) =>
+  const listYearFormats = (pattern: string, locale: Locale) =>
     ['yy', 'yyyy'].map(year => ({ pattern: `${pattern} ${year}`, locale }));
   return [
-    ...withYear(numericPattern, enUS),
+    ...listYearFormats(numericPattern, enUS),
     { pattern: 'yyyy M d', locale: enUS },
     ...MONTH_NAME_LOCALES.flatMap(locale => [
-      ...withYear('d MMMM', locale),
-      ...withYear('MMMM d', locale),
+      ...listYearFormats('d MMMM', locale),
+      ...listYearFormats('MMMM d', locale),
     ]),
   ];
 }

@@ -1,25 +1,19 @@
 import { LIMITS } from '@/domain/limits';
 import { clamp } from '@/domain/numberRange';
+import { toSetTypeFields, type SetType } from '@/domain/setTypes';
 import type { WeightUnit } from '@/domain/units';
 import { parseWeightUnit } from './columns';
 import type { RowReader } from './rowReader';
 import type { FileSet } from './workoutFile';
 
-type SetType = Pick<FileSet, 'kind' | 'technique'>;
-
-const WORKING_SET: SetType = { kind: 'working', technique: null };
-const WARM_UP_SET: SetType = { kind: 'warmup', technique: null };
-const DROP_SET: SetType = { kind: 'working', technique: 'drop' };
-const FAILURE_SET: SetType = { kind: 'working', technique: 'failure' };
-
-const SET_TYPES = new Map([
-  ['normal', WORKING_SET],
-  ['w', WARM_UP_SET],
-  ['warmup', WARM_UP_SET],
-  ['d', DROP_SET],
-  ['dropset', DROP_SET],
-  ['f', FAILURE_SET],
-  ['failure', FAILURE_SET],
+const SET_TYPES_BY_CELL = new Map<string, SetType>([
+  ['normal', 'working'],
+  ['w', 'warmup'],
+  ['warmup', 'warmup'],
+  ['d', 'drop'],
+  ['dropset', 'drop'],
+  ['f', 'failure'],
+  ['failure', 'failure'],
 ]);
 
 /**
@@ -30,7 +24,7 @@ export function isAnnotationRow(reader: RowReader): boolean {
   const setType = reader.readCell('setType').toLowerCase();
   return (
     /^\D{3,}$/.test(setType) &&
-    !SET_TYPES.has(setType) &&
+    !SET_TYPES_BY_CELL.has(setType) &&
     reader.findNumber('reps') === 0 &&
     reader.findNumber('weight') === 0
   );
@@ -38,7 +32,7 @@ export function isAnnotationRow(reader: RowReader): boolean {
 
 function findSetType(reader: RowReader): SetType | undefined {
   const isOrdinal = reader.findNumber('setType') !== undefined;
-  return isOrdinal ? WORKING_SET : SET_TYPES.get(reader.readCell('setType').toLowerCase());
+  return isOrdinal ? 'working' : SET_TYPES_BY_CELL.get(reader.readCell('setType').toLowerCase());
 }
 
 /** Returns null for no rating, and undefined for one that is not on the scale. */
@@ -75,7 +69,7 @@ export function readSetRow(reader: RowReader, headerUnit: WeightUnit | undefined
     setType === undefined && reader.describeCell('setType'),
     rpe === undefined && reader.describeCell('rpe'),
   ];
-  const { kind, technique } = setType ?? WORKING_SET;
+  const { kind, technique } = toSetTypeFields(setType ?? 'working');
   return {
     kind,
     technique,

@@ -20,7 +20,8 @@ export type ConversionContext = {
 
 function convertSet(
   fileSet: FileSet,
-  fields: { id: string; completedAt: Timestamp; measurement: Measurement; isAssisted: boolean },
+  id: string,
+  fields: { completedAt: Timestamp; measurement: Measurement; isAssisted: boolean },
   context: ConversionContext,
 ): SetEntry {
   const { line, kind, technique, rpe, seconds } = fileSet;
@@ -43,7 +44,7 @@ function convertSet(
   extraValues.forEach(text => context.reportAdjustment({ line, text }));
 
   return {
-    id: fields.id,
+    id,
     weightKg,
     reps: isTimedHold ? 1 : reps,
     durationSec: durationSec > 0 ? durationSec : null,
@@ -76,7 +77,7 @@ export function convertWorkout(workout: FileWorkout, context: ConversionContext)
       repRange: null,
       sets: fileExercise.sets.map((fileSet, setIndex) => {
         const setId = `${id}-${exerciseIndex}-${setIndex}`;
-        return convertSet(fileSet, { ...setFields, id: setId }, context);
+        return convertSet(fileSet, setId, setFields, context);
       }),
     };
   });

@@ -43,7 +43,11 @@ function findEarliestReference(change: HistoryChange): WorkoutReference {
 }
 
 /** Returns whether `exercise` has any performance after `change`. */
-function updateExercise(database: Database, exercise: Exercise, change: HistoryChange): boolean {
+function updateExerciseEntries(
+  database: Database,
+  exercise: Exercise,
+  change: HistoryChange,
+): boolean {
   const summaryRecord = getExerciseSummaryRecord(exercise.id);
   const summary = database.read(summaryRecord);
   const readYear = (year: string) => readList(database, getPerformancesRecord(exercise.id, year));
@@ -87,7 +91,7 @@ export function updateExerciseIndex(
 ): void {
   const loggedExerciseIds = new Set(readList(database, loggedExerciseIdsRecord));
   for (const [exerciseId, exerciseChange] of partitionChange(change, listExerciseIds)) {
-    const isLogged = updateExercise(database, getExercise(exerciseId), exerciseChange);
+    const isLogged = updateExerciseEntries(database, getExercise(exerciseId), exerciseChange);
     if (isLogged) {
       loggedExerciseIds.add(exerciseId);
     } else {

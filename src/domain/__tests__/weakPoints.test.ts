@@ -2,16 +2,19 @@ import { analyzeWeakPoints } from '@/domain/weakPoints';
 
 const BALANCED = { squat: 200, bench: 150, deadlift: 240, press: 97.5 };
 
-function analyze(overrides) {
+function analyzeLifts(overrides) {
   return analyzeWeakPoints(lift => ({ ...BALANCED, ...overrides })[lift]);
 }
 
 function listShortfalls(overrides) {
-  return analyze(overrides).weakPoints.map(({ lift, shortfall }) => [lift, shortfall.toFixed(3)]);
+  return analyzeLifts(overrides).weakPoints.map(({ lift, shortfall }) => [
+    lift,
+    shortfall.toFixed(3),
+  ]);
 }
 
 it('stays locked, and names the lifts with no data', () => {
-  expect(analyze({ bench: 0, press: 0 })).toEqual({
+  expect(analyzeLifts({ bench: 0, press: 0 })).toEqual({
     status: 'locked',
     missingLifts: ['bench', 'press'],
   });

@@ -26,7 +26,6 @@ export const common = {
   repUnit_one: 'rep',
   repUnit_other: 'reps',
   secondUnit: 's',
-  seconds: '{{seconds}} s',
   minutes: '{{minutes}} min',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   saveFailed: 'Couldn’t save. Free up some storage and try again.',
@@ -47,7 +46,6 @@ export const validation = {
   numberRange: 'Enter a number from {{min}} to {{max}}',
   precision_one: 'Use at most {{count}} decimal place',
   precision_other: 'Use at most {{count}} decimal places',
-  futureDate: 'Choose today or an earlier date',
 } as const;
 
 export const failure = {

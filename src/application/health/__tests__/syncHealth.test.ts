@@ -12,7 +12,7 @@ const DAY_MS = 24 * HOUR_MS;
 beforeEach(() => jest.useFakeTimers({ now: NOW }));
 
 /** Turns the import on, with access to bodyweight only. Every day weighs 80 kg. */
-async function setUp() {
+async function openWithHealthImport() {
   const application = openTestApplication({ clock: { getTime: () => Date.now() } });
   const { stores, services } = application;
   const source = services.healthSource;
@@ -35,7 +35,7 @@ async function setUp() {
   };
 }
 
-const failBefore = (firstDate: string, error: Error) => (_metric, date) => {
+const failReadsBefore = (firstDate: string, error: Error) => (_metric, date) => {
   if (date < firstDate) throw error;
   return 80;
 };
@@ -50,13 +50,13 @@ describe('dates', () => {
   });
 
   it('reads the last 90 days at first, newest first', async () => {
-    const dates = await (await setUp()).syncAfter();
+    const dates = await (await openWithHealthImport()).syncAfter();
 
     expect([dates.length, dates[0], dates[89]]).toEqual([90, '2027-01-13', '2026-10-16']);
   });
 
   it('later reads from 7 days before the last sync', async () => {
-    const { syncAfter } = await setUp();
+    const { syncAfter } = await openWithHealthImport();
     await syncAfter();
 
     const dates = await syncAfter(2 * DAY_MS);
@@ -65,14 +65,14 @@ describe('dates', () => {
   });
 
   it('reads nothing within 5 minutes of the last sync', async () => {
-    const { syncAfter } = await setUp();
+    const { syncAfter } = await openWithHealthImport();
     await syncAfter();
 
     expect(await syncAfter(299_000)).toEqual([]);
   });
 
   it('reads 90 days of a metric that is granted later', async () => {
-    const { source, syncAfter, listSamples } = await setUp();
+    const { source, syncAfter, listSamples } = await openWithHealthImport();
     await syncAfter();
 
     source.grantedMetrics = ['bodyweight', 'hrv'];
@@ -84,7 +84,7 @@ describe('dates', () => {
 
 describe('samples', () => {
   it('replaces the imported value of a date that it reads again', async () => {
-    const { source, syncAfter, listSamples } = await setUp();
+    const { source, syncAfter, listSamples } = await openWithHealthImport();
     await syncAfter();
 
     source.getValue = () => 81;
@@ -96,7 +96,7 @@ describe('samples', () => {
   });
 
   it('leaves a manual entry in force', async () => {
-    const { application, syncAfter } = await setUp();
+    const { application, syncAfter } = await openWithHealthImport();
     saveManualSample(application, { metric: 'bodyweight', value: 79, date: '2027-01-13' });
 
     await syncAfter();
@@ -106,7 +106,7 @@ describe('samples', () => {
   });
 
   it.each([undefined, 0, NaN, 8000])('stores no sample for a weight of %s', async value => {
-    const { source, syncAfter, listSamples } = await setUp();
+    const { source, syncAfter, listSamples } = await openWithHealthImport();
     source.getValue = () => value;
 
     await syncAfter();
@@ -117,7 +117,7 @@ describe('samples', () => {
 
 describe('failures', () => {
   it('turns the import off when every permission was revoked', async () => {
-    const { source, syncAfter, getSettings, getProblem } = await setUp();
+    const { source, syncAfter, getSettings, getProblem } = await openWithHealthImport();
     source.grantedMetrics = [];
 
     await syncAfter();
@@ -126,7 +126,7 @@ describe('failures', () => {
   });
 
   it('gives up on an unresponsive store after 10 seconds, and stays on', async () => {
-    const { source, syncAfter, getSettings, getProblem } = await setUp();
+    const { source, syncAfter, getSettings, getProblem } = await openWithHealthImport();
     source.isUnresponsive = true;
 
     await Promise.all([syncAfter(), jest.advanceTimersByTimeAsync(10_000)]);
@@ -136,8 +136,8 @@ describe('failures', () => {
   });
 
   it('does not advance the sync time when a recent date fails', async () => {
-    const { source, syncAfter, getSettings } = await setUp();
-    source.getValue = failBefore('2027-01-10', new Error('IO_EXCEPTION'));
+    const { source, syncAfter, getSettings } = await openWithHealthImport();
+    source.getValue = failReadsBefore('2027-01-10', new Error('IO_EXCEPTION'));
 
     await syncAfter();
 
@@ -145,8 +145,8 @@ describe('failures', () => {
   });
 
   it('treats old dates that the store refuses as having no data', async () => {
-    const { source, syncAfter, getSettings, listSamples } = await setUp();
-    source.getValue = failBefore('2026-12-15', new Error('PERMISSION_ERROR'));
+    const { source, syncAfter, getSettings, listSamples } = await openWithHealthImport();
+    source.getValue = failReadsBefore('2026-12-15', new Error('PERMISSION_ERROR'));
 
     await syncAfter();
 
@@ -154,18 +154,18 @@ describe('failures', () => {
   });
 
   it('stops at a rate limit and keeps what it has read', async () => {
-    const { source, syncAfter, getSettings, listSamples } = await setUp();
-    source.getValue = failBefore('2026-11-15', new HealthRateLimitError());
+    const { source, syncAfter, getSettings, listSamples } = await openWithHealthImport();
+    source.getValue = failReadsBefore('2026-11-15', new HealthRateLimitError());
 
     expect(await syncAfter()).toHaveLength(61);
     expect([listSamples().length, getSettings().lastHealthSync]).toEqual([60, null]);
   });
 
   it('resumes after a rate limit, even when a retry failed at once', async () => {
-    const { source, syncAfter, listSamples, getProblem } = await setUp();
-    source.getValue = failBefore('2026-11-15', new HealthRateLimitError());
+    const { source, syncAfter, listSamples, getProblem } = await openWithHealthImport();
+    source.getValue = failReadsBefore('2026-11-15', new HealthRateLimitError());
     await syncAfter();
-    source.getValue = failBefore('2027-01-14', new HealthRateLimitError());
+    source.getValue = failReadsBefore('2027-01-14', new HealthRateLimitError());
     await syncAfter();
 
     source.getValue = () => 80;
@@ -175,7 +175,7 @@ describe('failures', () => {
   });
 
   it('leaves the sync to the next call when storage is full', async () => {
-    const { application, syncAfter, getSettings } = await setUp();
+    const { application, syncAfter, getSettings } = await openWithHealthImport();
     application.services.keyValueStore.failWritesAfter(0);
 
     await syncAfter();
@@ -185,22 +185,24 @@ describe('failures', () => {
 });
 
 describe('cancellation', () => {
-  const interruptOn = (interruptionDate: string, interrupt: () => void) => (_metric, date) => {
+  const interruptReadOn = (interruptionDate: string, interrupt: () => void) => (_metric, date) => {
     if (date === interruptionDate) interrupt();
     return 80;
   };
 
   it('writes nothing after the user switches the import off', async () => {
-    const { application, source, syncAfter, listSamples, getSettings } = await setUp();
-    source.getValue = interruptOn('2027-01-11', () => disableHealthImport(application));
+    const { application, source, syncAfter, listSamples, getSettings } =
+      await openWithHealthImport();
+    source.getValue = interruptReadOn('2027-01-11', () => disableHealthImport(application));
 
     expect(await syncAfter()).toHaveLength(3);
     expect([listSamples(), getSettings().healthImport]).toEqual([[], false]);
   });
 
   it('writes nothing after all data is deleted', async () => {
-    const { application, source, syncAfter, listSamples, getSettings } = await setUp();
-    source.getValue = interruptOn('2026-10-16', () => deleteAllData(application));
+    const { application, source, syncAfter, listSamples, getSettings } =
+      await openWithHealthImport();
+    source.getValue = interruptReadOn('2026-10-16', () => deleteAllData(application));
 
     await syncAfter();
 
@@ -209,7 +211,7 @@ describe('cancellation', () => {
   });
 
   it('does not switch the import back on when permissions arrive late', async () => {
-    const { application, getSettings } = await setUp();
+    const { application, getSettings } = await openWithHealthImport();
 
     const sync = syncHealth(application);
     disableHealthImport(application);
@@ -219,9 +221,9 @@ describe('cancellation', () => {
   });
 
   it('writes nothing after its signal aborts', async () => {
-    const { application, source, listSamples } = await setUp();
+    const { application, source, listSamples } = await openWithHealthImport();
     const controller = new AbortController();
-    source.getValue = interruptOn('2026-10-16', () => controller.abort());
+    source.getValue = interruptReadOn('2026-10-16', () => controller.abort());
 
     await syncHealth(application, controller.signal);
 
