@@ -17,7 +17,7 @@ import {
   user,
 } from '@test/support/renderApp';
 import { walkScreens } from '@test/support/screenWalk';
-import { createPastWorkoutFixture, NOW } from '@test/fixtures/workouts';
+import { createWorkoutFixture, NOW } from '@test/fixtures/workouts';
 import { HOUR_MS } from '@/domain/calendar';
 
 jest.mock('react-native-reanimated', () => ({
@@ -212,7 +212,7 @@ describe('a date change while the app stays open', () => {
     await renderApp(({ stores }) =>
       stores.history
         .getValue()
-        .saveWorkouts([createPastWorkoutFixture({ 'barbell-bench-press': [{}] }, 0)]),
+        .saveWorkouts([createWorkoutFixture({ 'barbell-bench-press': [{}] })]),
     );
     await openTab('Log');
     expect(screen.getByText(/^Today/)).toBeOnTheScreen();
