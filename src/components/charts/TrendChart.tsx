@@ -15,6 +15,8 @@ import { computeChartLayout } from './chartLayout';
 import { ChartSurface } from './ChartSurface';
 
 const HORIZONTAL_INSET = 2 * (pageLayout.screenPadding + pageLayout.cardPadding);
+/** Below this chart width, in points of unscaled text, the date and the change take a line each. */
+const ONE_LINE_MIN_WIDTH = 280;
 
 export type TrendChartProps = {
   /** What the values are, such as `Estimated 1RM`. */
@@ -38,7 +40,9 @@ export function TrendChart({
 }: TrendChartProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const width = useWindowDimensions().width - HORIZONTAL_INSET;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth - HORIZONTAL_INSET;
+  const CaptionLayout = width / fontScale < ONE_LINE_MIN_WIDTH ? Stack : Row;
   const [selection, setSelection] = useState<DatedValue>();
   const layout = useMemo(() => {
     const axisPoints = points.map(({ date, value }) => ({
@@ -86,16 +90,15 @@ export function TrendChart({
     <Stack gap="xs">
       <Stack accessible gap="none">
         <Stat {...toQuantity(markedPoint.value)} size="large" />
-        <Row justify="space-between">
+        <CaptionLayout gap="xxs" justify="space-between">
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {formatDate(markedPoint.date, today)}
           </Text>
-          {markedPoint !== firstPoint && (
-            <Text variant="captionStrong" color="accentText" numberOfLines={1}>
-              {formatChange(firstPoint, markedPoint)}
-            </Text>
-          )}
-        </Row>
+          {/* The blank keeps its line, so that the chart does not move under a drag. */}
+          <Text variant="captionStrong" color="accentText" numberOfLines={1}>
+            {markedPoint === firstPoint ? '\u00A0' : formatChange(firstPoint, markedPoint)}
+          </Text>
+        </CaptionLayout>
       </Stack>
       <ChartSurface
         layout={layout}
