@@ -15,6 +15,8 @@ export type Database = Pick<Storage, 'updateSnapshot'> & {
   transact: <Result>(operation: () => Result) => Result;
   /** Scans every key, so it is for rebuilds and exports rather than for screens. */
   listKeys: (prefix: string) => string[];
+  /** Restores a value that differs from an up-to-date copy: damage that its schema cannot find. */
+  repairFromSnapshot: (key: string) => void;
   /** Removes every key and the snapshot. */
   clear: () => void;
   /** Defined from the moment damage is found until `REPAIR_REQUIRED_KEY` is removed. */
@@ -126,6 +128,15 @@ export function createDatabase(services: StorageServices): Database {
     return [...keys];
   }
 
+  function repairFromSnapshot(key: string): void {
+    const text = store.getString(key);
+    const snapshotText = store.isCopyPending(key) ? undefined : store.readSnapshot(key);
+    if (text !== undefined && snapshotText !== undefined && text !== snapshotText) {
+      store.quarantine(key, text, snapshotText);
+      cachedValues.delete(key);
+    }
+  }
+
   function clear(): void {
     const removedKeys = new Set(store.listKeys(''));
     try {
@@ -146,6 +157,7 @@ export function createDatabase(services: StorageServices): Database {
     remove: key => stageValue(key, undefined),
     transact,
     listKeys,
+    repairFromSnapshot,
     clear,
     updateSnapshot: store.updateSnapshot,
     findUnrepairedDamage() {

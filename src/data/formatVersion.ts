@@ -13,6 +13,10 @@ const formatVersionRecord: StoredRecord<number> = {
 
 /** Marks a new store with the current format. Throws `NewerFormatError` for a later format. */
 export function ensureCurrentFormat(database: Database): void {
+  // One damaged digit would otherwise read as a later format, and refuse every launch.
+  if (database.read(formatVersionRecord) !== FORMAT_VERSION) {
+    database.repairFromSnapshot(FORMAT_VERSION_KEY);
+  }
   const formatVersion = database.read(formatVersionRecord);
   if (formatVersion === undefined) {
     database.write(formatVersionRecord, FORMAT_VERSION);

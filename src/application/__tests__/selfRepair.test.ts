@@ -1,7 +1,9 @@
+import { z } from 'zod';
 import { createInjuryFixture, createWorkoutFixture, NOW } from '@test/fixtures/workouts';
 import { openTestApplication } from '@test/support/openTestApplication';
 import { completeSnapshot, listWorkoutIds } from '@test/support/storage';
 import { recordEvent } from '@/application/usageAnalytics';
+import { NewerFormatError } from '@/data/errors';
 import { HOUR_MS } from '@/domain/calendar';
 
 const injury = createInjuryFixture();
@@ -198,5 +200,25 @@ describe('a damaged byte that leaves valid JSON', () => {
     jest.runAllTimers();
 
     expect(history.listPerformances('pull-up').at(-1).localDate).toBe('2027-01-13');
+  });
+});
+
+describe('a format version above the supported one', () => {
+  it('is repaired when the snapshot shows that nothing wrote it', () => {
+    const { services, entries } = openFilledApplication();
+    entries.set('format-version', '9');
+
+    expect(listWorkoutIds(openTestApplication(services))).toEqual(['new', 'old']);
+  });
+
+  it.each([
+    ['before its snapshot update', () => undefined],
+    ['after its snapshot update', completeSnapshot],
+  ])('is refused when a later version wrote it, %s', (_description, updateSnapshot) => {
+    const { application, services } = openFilledApplication();
+    application.database.write({ key: 'format-version', schema: z.int() }, 2);
+    updateSnapshot(application);
+
+    expect(() => openTestApplication(services)).toThrow(NewerFormatError);
   });
 });

@@ -7,6 +7,8 @@ import type { Changes, TextStore } from './textStore';
 export type SnapshotStore = TextStore & {
   /** Returns the snapshot's copy of `key`. */
   readSnapshot: (key: string) => string | undefined;
+  /** True when `key` changed after the last snapshot update, so that its copy may be older. */
+  isCopyPending: (key: string) => boolean;
   /**
    * Copies a bounded number of changed keys to the snapshot, and returns whether more are waiting.
    * After a failure it returns false, and the keys are copied by a later call.
@@ -76,6 +78,7 @@ export function addSnapshots(store: TextStore, files: SnapshotFiles): SnapshotSt
       store.clear();
     },
     readSnapshot: key => files.readEntry(key)?.text ?? undefined,
+    isCopyPending: key => key in readState().pendingKeys,
     updateSnapshot,
   };
 }
