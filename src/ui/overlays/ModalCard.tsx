@@ -25,7 +25,7 @@ type ModalCardProps = OverlayProps & {
   renderFooter: (runAfterDismissal: RunAfterDismissal) => ReactNode;
 };
 
-/** The floating card under every overlay. Its body scrolls, and its footer stays in view. */
+/** The card at the bottom edge, under every overlay. Its body scrolls, and its footer stays in view. */
 export function ModalCard({
   visible,
   title,
@@ -86,10 +86,7 @@ export function ModalCard({
           role="dialog"
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[
-            styles.card,
-            { marginTop: topInset + spacing.md, marginBottom: insets.bottom + spacing.md },
-          ]}
+          style={[styles.card, { marginTop: topInset + spacing.md, paddingBottom: insets.bottom }]}
         >
           <CardScrollView contentStyle={styles.body}>
             <Stack gap="xs">
@@ -113,11 +110,16 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   container: { flex: 1, justifyContent: 'flex-end' },
   card: {
     flexShrink: 1,
-    marginHorizontal: spacing.md,
-    borderRadius: radius.xl,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
     backgroundColor: colors.surface,
-    boxShadow: shadows.raised,
+    boxShadow: shadows.sheet,
   },
-  body: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.lg },
-  footer: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  body: {
+    gap: spacing.md,
+    padding: spacing.xl,
+    paddingTop: spacing.xxl,
+    paddingBottom: spacing.lg,
+  },
+  footer: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
 }));

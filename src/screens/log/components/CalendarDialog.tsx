@@ -88,5 +88,6 @@ export function CalendarDialog({
 }
 
 const styles = StyleSheet.create({
-  calendar: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+  // Seven touch targets need all but 6 pt of each gutter on a phone 320 pt wide.
+  calendar: { marginHorizontal: -14, marginVertical: -spacing.sm },
 });
