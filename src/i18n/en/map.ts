@@ -12,7 +12,7 @@ export const map = {
   volumeLabel_other: '{{muscle}}, {{count}} hard sets, {{status}}',
   nearInjury: 'Near an injury',
   shortSleep: 'Short sleep lowers readiness by {{penalty}}',
-  hint: 'Tap a muscle to see the exercises that train it best.',
+  hint: 'Tap a muscle for its best exercises.',
   dismissHint: 'Got it',
   focusTitle: {
     'full-body': 'Full body today',
@@ -38,7 +38,8 @@ export const muscleSheet = {
   readyNow: 'Ready to train',
   readyWithCaution: 'Mind your injury',
   readyInHours: 'Ready in {{hours}} h',
-  readyInDays: 'Ready in {{days}} d {{hours}} h',
+  readyInDays: 'Ready in {{days}} d',
+  readyInDaysAndHours: 'Ready in {{days}} d {{hours}} h',
   hardSets: 'Hard sets this week',
   target: 'Target {{minSets}}–{{maxSets}}',
   cautionMessage: 'This muscle works near your injury.',

@@ -80,8 +80,8 @@ export function MapScreen(): ReactElement {
           hasCaution={MUSCLE_IDS.some(id => statuses[id].hasCaution)}
           hasShortSleep={isShortSleep(readinessInput.sleepHours)}
         />
-        <TodayProposal readiness={readiness} />
       </ScrollView>
+      <TodayProposal readiness={readiness} />
     </TabScreen>
   );
 }
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.sm,
     paddingTop: spacing.xxs,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.xs,
     paddingHorizontal: layout.screenPadding,
   },
 });

@@ -23,9 +23,12 @@ function formatRecoveryTime(hourCount: number, hasCaution: boolean): string {
   }
   const days = Math.floor(hourCount / HOURS_PER_DAY);
   const hours = hourCount % HOURS_PER_DAY;
-  return days === 0
-    ? i18n.t('muscleSheet.readyInHours', { hours })
-    : i18n.t('muscleSheet.readyInDays', { days, hours });
+  if (days === 0) {
+    return i18n.t('muscleSheet.readyInHours', { hours });
+  }
+  return hours === 0
+    ? i18n.t('muscleSheet.readyInDays', { days })
+    : i18n.t('muscleSheet.readyInDaysAndHours', { days, hours });
 }
 
 type MuscleSummaryProps = { muscleId: MuscleId; trainingState: TrainingState };

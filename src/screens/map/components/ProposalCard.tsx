@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getReadinessColors } from '@/components/statusColors';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -7,6 +8,7 @@ import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
 import { ProgressRing } from '@/ui/ProgressRing';
 import { Text } from '@/ui/Text';
+import { layout, spacing } from '@/ui/theme/tokens';
 
 const RING_SIZE = 48;
 
@@ -26,7 +28,7 @@ export function ProposalCard({
 }: ProposalCardProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card variant="inverse" padding="md">
+    <Card variant="inverse" padding="md" style={styles.card}>
       <Row gap="md">
         <ProgressRing
           size={RING_SIZE}
@@ -51,3 +53,7 @@ export function ProposalCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: layout.screenPadding, marginTop: spacing.xs, marginBottom: spacing.sm },
+});
