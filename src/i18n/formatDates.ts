@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import {
   countDaysBetween,
   getYearKey,
+  HOUR_MS,
   MINUTE_MS,
   parseLocalDate,
   type LocalDate,
@@ -43,14 +44,26 @@ export function formatTimeOfDay(time: Timestamp): string {
   return new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' }).format(time);
 }
 
-/** Returns `54 min` or `3 h 47 min`. */
+/** Returns `54 min`, `1 h` or `3 h 47 min`. */
 export function formatDuration(durationMs: number): string {
   const totalMinutes = Math.round(durationMs / MINUTE_MS);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  return hours > 0
-    ? i18n.t('common.hoursAndMinutes', { hours, minutes })
-    : i18n.t('common.minutes', { minutes });
+  if (hours === 0) {
+    return i18n.t('common.minutes', { minutes });
+  }
+  return minutes === 0
+    ? i18n.t('common.hours', { hours })
+    : i18n.t('common.hoursAndMinutes', { hours, minutes });
+}
+
+/** Like `formatDuration`, in whole hours from 3 hours and in whole days from 2 days. */
+export function formatApproximateDuration(durationMs: number): string {
+  const hours = Math.round(durationMs / HOUR_MS);
+  if (hours >= 48) {
+    return i18n.t('common.days', { days: Math.round(hours / 24) });
+  }
+  return formatDuration(durationMs >= 3 * HOUR_MS ? hours * HOUR_MS : durationMs);
 }
 
 /** Returns `1:24` or `1:02:05`. */

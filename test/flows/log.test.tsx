@@ -50,7 +50,7 @@ describe('list', () => {
 
     expect(
       screen.getAllByText(/^(This week|Last week|1 h .*)$/).map(text => text.props.children),
-    ).toEqual(['This week', '1 h 0 min · 500 kg', 'Last week', '1 h 0 min · 450 kg']);
+    ).toEqual(['This week', '1 h · 500 kg', 'Last week', '1 h · 450 kg']);
   });
 
   it('starts at the week that the strip shows', async () => {

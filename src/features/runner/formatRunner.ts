@@ -4,7 +4,7 @@ import { findCurrentSet, type SetProgress } from '@/domain/setSequence';
 import { getSetNumber, listSeriesSets } from '@/domain/setTypes';
 import { getLastActivityTime, listSets, type ActiveWorkout } from '@/domain/workout';
 import type { SetLocation } from '@/domain/workoutEditing';
-import { formatDuration } from '@/i18n/formatDates';
+import { formatApproximateDuration } from '@/i18n/formatDates';
 import { joinDetails } from '@/i18n/formatTraining';
 import { i18n } from '@/i18n/i18n';
 
@@ -43,6 +43,6 @@ export function formatLeftOutSets(workout: ActiveWorkout): string | undefined {
 
 /** Explains the offer to end at the last set. */
 export function formatIdleMessage(workout: ActiveWorkout, now: Timestamp): string {
-  const duration = formatDuration(now - getLastActivityTime(workout));
+  const duration = formatApproximateDuration(now - getLastActivityTime(workout));
   return [i18n.t('runner.end.idle', { duration }), formatLeftOutSets(workout)].join(' ').trim();
 }

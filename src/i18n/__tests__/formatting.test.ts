@@ -1,4 +1,9 @@
-import { formatClock, formatDuration, formatRelativeDate } from '@/i18n/formatDates';
+import {
+  formatApproximateDuration,
+  formatClock,
+  formatDuration,
+  formatRelativeDate,
+} from '@/i18n/formatDates';
 import { formatSet } from '@/i18n/formatTraining';
 import { validateWeightInput } from '@/i18n/validateNumberInput';
 
@@ -23,6 +28,18 @@ it.each([
 
 it('formats a duration of over an hour with hours', () => {
   expect(formatDuration(227 * 60_000)).toBe('3 h 47 min');
+});
+
+it('leaves the minutes out of a whole number of hours', () => {
+  expect(formatDuration(120 * 60_000)).toBe('2 h');
+});
+
+it.each([
+  [95, '1 h 35 min'],
+  [2110, '35 h'],
+  [30_000, '21 days'],
+])('approximates %i minutes as "%s"', (minutes, expectedText) => {
+  expect(formatApproximateDuration(minutes * 60_000)).toBe(expectedText);
 });
 
 it('pads the minutes of a clock only after an hour', () => {

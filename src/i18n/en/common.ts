@@ -27,6 +27,8 @@ export const common = {
   repUnit_other: 'reps',
   secondUnit: 's',
   minutes: '{{minutes}} min',
+  hours: '{{hours}} h',
+  days: '{{days}} days',
   hoursAndMinutes: '{{hours}} h {{minutes}} min',
   saveFailed: 'Couldn’t save. Free up some storage and try again.',
   cautionBadge: 'Caution: {{areas}}',

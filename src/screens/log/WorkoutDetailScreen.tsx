@@ -9,6 +9,7 @@ import type { WorkoutReport } from '@/application/workoutLog';
 import { DetailScreen } from '@/components/DetailScreen';
 import { useSave } from '@/components/useSave';
 import { useUndoToast } from '@/components/useUndoToast';
+import { MINUTE_MS } from '@/domain/calendar';
 import { groupSupersets } from '@/domain/supersets';
 import { toPlannedExercises } from '@/domain/workoutPlan';
 import { useStoreValue } from '@/hooks/useStoreValue';
@@ -46,7 +47,11 @@ export function WorkoutDetailScreen({
   const { workout, totals, records, muscles } = report;
   const supersets = groupSupersets(workout.exercises).filter(group => group.length > 1);
   const plan = { name: workout.name, exercises: toPlannedExercises(workout) };
-  const timeRange = `${formatTimeOfDay(workout.startedAt)} – ${formatTimeOfDay(workout.endedAt)}`;
+  const startTime = formatTimeOfDay(workout.startedAt);
+  const timeRange =
+    totals.durationMs < MINUTE_MS
+      ? startTime
+      : `${startTime} – ${formatTimeOfDay(workout.endedAt)}`;
 
   function repeatWorkout(): void {
     // Intervals run on the HIIT clock, and a workout does not store its circuit's rest time.

@@ -22,11 +22,7 @@ export function FiguresCard({ totals, countsUp = false }: FiguresCardProps): Rea
         <View
           key={figure.caption}
           aria-hidden
-          style={[
-            styles.column,
-            index > 0 && styles.divided,
-            index === figures.length - 1 && styles.wide,
-          ]}
+          style={[styles.column, index > 0 && styles.divided, index === 2 && styles.wide]}
         >
           <Stat
             value={figure.value}
@@ -41,7 +37,7 @@ export function FiguresCard({ totals, countsUp = false }: FiguresCardProps): Rea
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  card: { flexDirection: 'row' },
+  card: { flexDirection: 'row', paddingHorizontal: 0 },
   column: { flex: 3, justifyContent: 'center' },
   wide: { flex: 4 },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },

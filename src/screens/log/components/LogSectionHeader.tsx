@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LogSection } from '@/application/workoutLog';
+import { MINUTE_MS } from '@/domain/calendar';
 import { useToday } from '@/hooks/useToday';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
 import { formatDuration, formatRelativeDate } from '@/i18n/formatDates';
@@ -26,7 +27,7 @@ export function LogSectionHeader({ section }: LogSectionHeaderProps): ReactEleme
         caption={
           totals &&
           joinDetails([
-            formatDuration(totals.durationMs),
+            totals.durationMs >= MINUTE_MS && formatDuration(totals.durationMs),
             totals.volumeKg > 0 && formatQuantity(toVolumeQuantity(totals.volumeKg, unit)),
           ])
         }

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/domain/calendar';
+import { MINUTE_MS, SECOND_MS } from '@/domain/calendar';
 import type { WeightUnit } from '@/domain/units';
 import type { WorkoutTotals } from '@/domain/workoutTotals';
 import { formatClock } from '@/i18n/formatDates';
@@ -10,6 +10,16 @@ export type WorkoutFigure = Quantity & {
   /** True when `caption` makes `unit` redundant. */
   isCount?: boolean;
 };
+
+function getDurationFigure(durationMs: number, fraction: number): WorkoutFigure {
+  const isUnderMinute = durationMs < MINUTE_MS;
+  const unitMs = isUnderMinute ? SECOND_MS : MINUTE_MS;
+  return {
+    value: formatNumber(Math.round((durationMs * fraction) / unitMs)),
+    unit: i18n.t(isUnderMinute ? 'common.secondUnit' : 'log.figures.minuteUnit'),
+    caption: i18n.t('log.figures.duration'),
+  };
+}
 
 function getLoadFigure(totals: WorkoutTotals, unit: WeightUnit, fraction: number): WorkoutFigure {
   if (totals.volumeKg > 0) {
@@ -32,7 +42,10 @@ function getLoadFigure(totals: WorkoutTotals, unit: WeightUnit, fraction: number
   };
 }
 
-/** Returns the duration, the sets and the load of a workout, each scaled by `fraction`. */
+/**
+ * Returns the duration, the sets and the load of a workout, each scaled by `fraction`. A workout
+ * that was imported with no duration has only the last two.
+ */
 export function listWorkoutFigures(
   totals: WorkoutTotals,
   unit: WeightUnit,
@@ -40,11 +53,7 @@ export function listWorkoutFigures(
 ): WorkoutFigure[] {
   const { durationMs, isIntervalWorkout, setCount } = totals;
   return [
-    {
-      value: formatNumber(Math.round((durationMs * fraction) / MINUTE_MS)),
-      unit: i18n.t('log.figures.minuteUnit'),
-      caption: i18n.t('log.figures.duration'),
-    },
+    ...(durationMs > 0 ? [getDurationFigure(durationMs, fraction)] : []),
     {
       value: formatNumber(Math.round(setCount * fraction)),
       unit: i18n.t(isIntervalWorkout ? 'log.figures.intervalUnit' : 'log.figures.setUnit', {

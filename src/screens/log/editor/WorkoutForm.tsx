@@ -9,6 +9,7 @@ import { ExerciseCardList } from '@/components/workout-editor/ExerciseCardList';
 import { useHasInvalidInput } from '@/components/workout-editor/setDrafts';
 import { useDraftWorkoutEditor } from '@/components/workout-editor/useDraftWorkoutEditor';
 import { useEditorSelector, WorkoutEditorContext } from '@/components/workout-editor/workoutEditor';
+import { MINUTE_MS } from '@/domain/calendar';
 import type { FinishedWorkout } from '@/domain/workout';
 import { useApplication } from '@/hooks/useApplication';
 import { useStoreSelector } from '@/hooks/useStoreValue';
@@ -35,6 +36,7 @@ export function WorkoutForm({ title, workout }: WorkoutFormProps): ReactElement 
     defaultValues: { name, note, schedule: { localDate, startedAt, endedAt } },
   });
   const schedule = useWatch({ control, name: 'schedule' });
+  const durationMs = schedule.endedAt - schedule.startedAt;
   // An end that a clock change put in the future is accepted while it is unchanged.
   const endsInFuture = useStoreSelector(
     'time',
@@ -62,7 +64,7 @@ export function WorkoutForm({ title, workout }: WorkoutFormProps): ReactElement 
     <WorkoutEditorContext value={editor}>
       <DetailScreen
         title={title}
-        caption={formatDuration(schedule.endedAt - schedule.startedAt)}
+        caption={durationMs >= MINUTE_MS ? formatDuration(durationMs) : undefined}
         footer={
           <>
             {problem ? (
