@@ -18,8 +18,8 @@ export type BarLoad = {
 export const PAIR_COUNT_RANGE: NumberRange = { min: 0, max: 10 };
 
 export const BAR_WEIGHTS: Record<WeightUnit, readonly number[]> = {
-  kg: [20, 15, 10, 7.5, 25],
-  lb: [45, 35, 25, 15, 55],
+  kg: [7.5, 10, 15, 20, 25],
+  lb: [15, 25, 35, 45, 55],
 };
 
 export const DEFAULT_PLATE_INVENTORIES: PlateInventories = {

@@ -16,6 +16,8 @@ type ChipProps = {
   role?: 'button' | 'checkbox' | 'radio';
   /** The unselected look: `secondary` on the page, `subtle` in a card or dialog. */
   variant?: 'secondary' | 'subtle';
+  /** Takes the width of its parent, as in a grid. */
+  fillsWidth?: boolean;
   icon?: LucideIcon;
   trailingIcon?: LucideIcon;
   'aria-label'?: string;
@@ -27,6 +29,7 @@ export function Chip({
   selected = false,
   role = 'button',
   variant = 'secondary',
+  fillsWidth,
   icon,
   trailingIcon,
   ...props
@@ -36,7 +39,13 @@ export function Chip({
   const state = role === 'button' ? { 'aria-selected': selected } : { 'aria-checked': selected };
   return (
     <Touchable role={role} aria-label={label} style={styles.target} {...state} {...props}>
-      <View style={[styles.pill, background && { backgroundColor: colors[background] }]}>
+      <View
+        style={[
+          styles.pill,
+          fillsWidth && styles.fillingPill,
+          background && { backgroundColor: colors[background] },
+        ]}
+      >
         {icon && <Icon icon={icon} color={foreground} size={15} />}
         <Text variant="captionStrong" color={foreground} numberOfLines={1}>
           {label}
@@ -59,4 +68,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.pill,
   },
+  fillingPill: { paddingHorizontal: spacing.xs },
 });

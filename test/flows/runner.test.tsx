@@ -404,7 +404,7 @@ describe('ending the workout', () => {
     await openTab('Train');
 
     await pressButton('Start an empty workout');
-    await pressButton('Finish it and start');
+    await pressButton('Finish it and start new');
 
     expect(screen.getByText('What are you training?')).toBeOnTheScreen();
     expect(readStores(services).history.getValue().findWorkout(id).name).toBe('Upper B');

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { getSetType, SET_TYPES, toSetTypeFields } from '@/domain/setTypes';
 import type { SetEntry } from '@/domain/workout';
 import { updateSet } from '@/domain/workoutEditing';
 import { Chip } from '@/ui/Chip';
-import { ChipRow } from '@/ui/ChipRow';
 import { TextField } from '@/ui/inputs/TextField';
 import { Stack } from '@/ui/layout/Stack';
 import { Dialog } from '@/ui/overlays/Dialog';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme/tokens';
 import { useWorkoutEditor } from './workoutEditor';
 
 const RPE_OPTIONS = [null, 6, 7, 7.5, 8, 8.5, 9, 9.5, 10];
@@ -51,18 +52,20 @@ export function SetMenu({ set, setName, onRemove, onClose }: SetMenuProps): Reac
         <Text variant="captionStrong" color="textSecondary">
           {t('workoutEditor.effort')}
         </Text>
-        <ChipRow gap="xs" role="radiogroup" aria-label={t('workoutEditor.effort')}>
+        <View role="radiogroup" aria-label={t('workoutEditor.effort')} style={styles.chips}>
           {RPE_OPTIONS.map(rpe => (
-            <Chip
-              key={String(rpe)}
-              role="radio"
-              variant="subtle"
-              label={rpe === null ? t('workoutEditor.effortNone') : String(rpe)}
-              selected={rpe === set.rpe}
-              onPress={() => changeSet({ rpe })}
-            />
+            <View key={String(rpe)} style={styles.cell}>
+              <Chip
+                fillsWidth
+                role="radio"
+                variant="subtle"
+                label={rpe === null ? t('workoutEditor.effortNone') : String(rpe)}
+                selected={rpe === set.rpe}
+                onPress={() => changeSet({ rpe })}
+              />
+            </View>
           ))}
-        </ChipRow>
+        </View>
         <Text variant="caption" color="textSecondary">
           {t('workoutEditor.effortHint')}
         </Text>
@@ -75,3 +78,8 @@ export function SetMenu({ set, setName, onRemove, onClose }: SetMenuProps): Reac
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xxs },
+  cell: { width: '20%', paddingHorizontal: spacing.xxs },
+});

@@ -10,6 +10,7 @@ import { useFocusedStoreValue, useStoreValue } from '@/hooks/useStoreValue';
 import { useWorkoutLauncher } from '@/hooks/useWorkoutLauncher';
 import { Icon } from '@/ui/Icon';
 import { Stack } from '@/ui/layout/Stack';
+import { useIsNarrowWindow } from '@/ui/layout/useIsNarrowWindow';
 import { ProgressRing } from '@/ui/ProgressRing';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
@@ -40,6 +41,7 @@ function BarClock({ workout }: BarClockProps): ReactElement {
 export function WorkoutBar(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const isFocused = useIsFocused();
   const { workout, hasSaveError } = useFocusedStoreValue('activeWorkout');
   const { getExercise } = useStoreValue('catalog');
@@ -58,11 +60,13 @@ export function WorkoutBar(): ReactElement | null {
       aria-label={t('runner.bar.open')}
       accessibilityHint={caption}
       onPress={openRunner}
-      style={styles.bar}
+      style={[styles.bar, isNarrow && styles.narrowBar]}
     >
-      <ProgressRing progress={doneCount / Math.max(setCount, 1)} size={40} strokeWidth={3}>
-        <Icon icon={Dumbbell} color="textInverse" size={16} />
-      </ProgressRing>
+      {!isNarrow && (
+        <ProgressRing progress={doneCount / Math.max(setCount, 1)} size={40} strokeWidth={3}>
+          <Icon icon={Dumbbell} color="textInverse" size={16} />
+        </ProgressRing>
+      )}
       <Stack gap="none" flex={1}>
         <Text variant="bodyStrong" color="textInverse" numberOfLines={1}>
           {hasSaveError ? t('runner.saveErrorTitle') : title}
@@ -93,6 +97,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.surfaceInverse,
   },
+  narrowBar: { paddingLeft: spacing.xl },
   chevron: {
     width: size.iconButton,
     height: size.iconButton,

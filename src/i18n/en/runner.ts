@@ -141,9 +141,9 @@ export const runner = {
   },
   conflict: {
     title: 'A workout is in progress',
-    message: 'Sinew runs one workout at a time. What should happen before “{{name}}” starts?',
+    message: 'Finish or discard it before you start “{{name}}”.',
     resume: 'Resume it instead',
-    finish: 'Finish it and start',
-    discard: 'Discard it and start',
+    finish: 'Finish it and start new',
+    discard: 'Discard it and start new',
   },
 } as const;

@@ -9,6 +9,9 @@ import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
 import { radius, size, spacing } from '@/ui/theme/tokens';
 
+/** How many large characters fit when two steppers share a row. */
+const MAX_LARGE_LENGTH = { narrow: 3, regular: 5 };
+
 type StepperProps = {
   value: string;
   unit?: string;
@@ -33,8 +36,7 @@ export function Stepper({
   style,
 }: StepperProps): ReactElement {
   const styles = useStyles();
-  // In a narrow window, two steppers in a row leave room for three large digits.
-  const isCompact = useIsNarrowWindow() && value.length > 3;
+  const isCompact = value.length > MAX_LARGE_LENGTH[useIsNarrowWindow() ? 'narrow' : 'regular'];
   return (
     <Row gap="none" style={[styles.stepper, style]}>
       <IconButton

@@ -68,6 +68,7 @@ export function CurrentSetControls({ location }: CurrentSetControlsProps): React
           color={needsWeight ? 'accentText' : 'textSecondary'}
           uppercase
           numberOfLines={1}
+          style={styles.hint}
         >
           {needsWeight ? t('runner.dock.enterWeight') : previousHint}
         </Text>
@@ -107,6 +108,7 @@ export function CurrentSetControls({ location }: CurrentSetControlsProps): React
 const styles = StyleSheet.create({
   captions: { paddingHorizontal: spacing.xs },
   position: { flexGrow: 1, flexShrink: 0, paddingRight: spacing.sm },
+  hint: { flexShrink: 0, maxWidth: '50%' },
   controls: { gap: 6 },
   mainAction: { flex: 4, minWidth: size.buttonLarge },
 });

@@ -8,13 +8,11 @@ import { formatProgress } from '@/features/runner/formatRunner';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useToday } from '@/hooks/useToday';
 import { formatDate, formatTimeOfDay } from '@/i18n/formatDates';
-import { joinDetails } from '@/i18n/formatTraining';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme/tokens';
 
 type WorkoutOverviewProps = { workout: ActiveWorkout; variant: 'surface' | 'subtle' };
 
@@ -29,24 +27,27 @@ export function WorkoutOverview({ workout, variant }: WorkoutOverviewProps): Rea
     <Card variant={variant} padding="md">
       <Row gap="md">
         {exerciseId ? <ExerciseThumbnail exercise={getExercise(exerciseId)} /> : null}
-        <Stack gap="xxs" flex={1}>
+        <Stack gap="none" flex={1}>
           <Text variant="bodyStrong">{workout.name}</Text>
           <Text variant="caption" color="textSecondary">
-            {joinDetails([
-              t('runner.resume.started', { time: startDate + formatTimeOfDay(workout.startedAt) }),
-              progress.setCount > 0 &&
-                t('runner.resume.saved', { progress: formatProgress(progress) }),
-            ])}
+            {t('runner.resume.started', { time: startDate + formatTimeOfDay(workout.startedAt) })}
           </Text>
-          <ProgressBar
-            progress={progress.doneCount / Math.max(progress.setCount, 1)}
-            height={4}
-            style={styles.progress}
-          />
+          {progress.setCount > 0 && (
+            <Row>
+              <Text variant="caption" color="textSecondary">
+                {t('runner.resume.saved', { progress: formatProgress(progress) })}
+              </Text>
+              <ProgressBar
+                progress={progress.doneCount / progress.setCount}
+                height={4}
+                style={styles.progress}
+              />
+            </Row>
+          )}
         </Stack>
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ progress: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({ progress: { flex: 1 } });
