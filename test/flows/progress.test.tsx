@@ -79,8 +79,16 @@ describe('exercise chart', () => {
     expect(getChart(/from 96 kg/)).toBeOnTheScreen();
   });
 
-  it('offers all time when the range is empty', async () => {
+  it('opens on all time when the last three months are empty', async () => {
     await openProgress(createBenchWorkout(400, 100));
+
+    expect(getChart()).toHaveAccessibilityValue({ text: '120 kg on 9 Dec 2025' });
+  });
+
+  it('offers all time when the chosen range is empty', async () => {
+    await openProgress(createBenchWorkout(400, 100));
+    await pressButton('Time range, All time');
+    await chooseOption('1 month');
 
     await pressButton('Show all time');
 

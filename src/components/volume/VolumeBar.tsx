@@ -45,6 +45,7 @@ export function VolumeBar({
       </Text>
       <View style={styles.track}>
         <View style={[styles.band, { left: toWidth(min), width: toWidth(max - min) }]} />
+        <View style={styles.baseline} />
         <View
           style={[
             styles.bar,
@@ -87,7 +88,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   name: { width: '31%' },
   track: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
   band: { position: 'absolute', top: 0, bottom: 0, minWidth: 2, backgroundColor: colors.chartBand },
+  baseline: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: colors.bodyInactive,
+  },
   bar: { height: 10, borderRadius: radius.pill },
-  count: { width: 40 },
-  status: { width: '20%' },
+  count: { width: 36 },
+  status: { width: '20%', minWidth: 56 },
 }));

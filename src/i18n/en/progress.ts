@@ -6,7 +6,7 @@ export const charts = {
   unchanged: 'Same as {{date}}',
   summary: '{{label}} chart, from {{first}} to {{last}}. Highest {{high}}. Lowest {{low}}.',
   singlePointSummary: '{{label}} chart, with one entry: {{point}}.',
-  singlePoint: 'One entry in this range. A second one starts the trend.',
+  singlePoint: 'One entry in this range so far',
 } as const;
 
 export const progress = {
@@ -62,7 +62,7 @@ export const progress = {
     title: 'Records',
     rowTitle: 'Personal records',
     emptyTitle: 'No records yet',
-    emptyMessage: 'Your first hard set of any exercise sets one.',
+    emptyMessage: 'Finish a workout and your best sets show up here.',
     caption_one: '{{count}} exercise',
     caption_other: '{{count}} exercises, newest record first',
     description: 'Your best in every exercise',

@@ -7,7 +7,7 @@ import { useStoreValue } from '@/hooks/useStoreValue';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
 import { formatQuantity } from '@/i18n/formatNumbers';
 import { formatRecordGain, formatRecordSource } from '@/i18n/formatRecords';
-import { joinDetails, toRecordQuantity } from '@/i18n/formatTraining';
+import { toRecordQuantity } from '@/i18n/formatTraining';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -35,8 +35,11 @@ function BestRecord({ record }: RecordProps): ReactElement {
         <Stat {...toRecordQuantity(record.kind, record.value, unit)} size="large" onInverse />
         <Badge variant="accent" label={formatRecordGain(record, unit) ?? t('records.first')} />
       </Row>
+      <Text variant="bodyStrong" color="textInverse">
+        {exercise.name}
+      </Text>
       <Text variant="caption" color="textInverseSecondary">
-        {joinDetails([exercise.name, formatRecordSource(record, exercise.measurement, unit)])}
+        {formatRecordSource(record, exercise.measurement, unit)}
       </Text>
     </Stack>
   );

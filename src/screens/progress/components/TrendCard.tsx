@@ -19,6 +19,26 @@ type TrendCardProps = Omit<TrendChartProps, 'points'> & {
   footer?: ReactNode;
 };
 
+type Trend = { range: TrendRange; points: readonly DatedValue[]; hasAnyPoint: boolean };
+
+/** With no `chosenRange`, shows three months, or all time when those are empty. */
+function readTrend(
+  readPoints: TrendCardProps['readPoints'],
+  chosenRange: TrendRange | undefined,
+  today: LocalDate,
+): Trend {
+  const range = chosenRange ?? 'quarter';
+  const points = readPoints(getTrendStart(range, today));
+  if (points.length > 0) {
+    return { range, points, hasAnyPoint: true };
+  }
+  const allPoints = readPoints();
+  const hasAnyPoint = allPoints.length > 0;
+  return chosenRange
+    ? { range, points, hasAnyPoint }
+    : { range: 'all', points: allPoints, hasAnyPoint };
+}
+
 /** A chart with its range selector. With no point in any range, `emptyState` replaces it and `footer`. */
 export function TrendCard({
   heading,
@@ -29,11 +49,11 @@ export function TrendCard({
 }: TrendCardProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const [range, setRange] = useState<TrendRange>('quarter');
-  const { points, hasAnyPoint } = useMemo(() => {
-    const rangePoints = readPoints(getTrendStart(range, today));
-    return { points: rangePoints, hasAnyPoint: rangePoints.length > 0 || readPoints().length > 0 };
-  }, [readPoints, range, today]);
+  const [chosenRange, setRange] = useState<TrendRange>();
+  const { range, points, hasAnyPoint } = useMemo(
+    () => readTrend(readPoints, chosenRange, today),
+    [readPoints, chosenRange, today],
+  );
   return (
     <Card gap="sm">
       <Row style={styles.header}>
