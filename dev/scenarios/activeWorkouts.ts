@@ -4,6 +4,7 @@ import { startWorkout } from '@/application/workoutLifecycle';
 import { completeSet } from '@/domain/activeWorkout';
 import { HOUR_MS, MINUTE_MS } from '@/domain/calendar';
 import { listSets } from '@/domain/workout';
+import { updateSet } from '@/domain/workoutEditing';
 import { planExercise, type PlannedExercise } from '@/domain/workoutPlan';
 import type { Scenario } from './scenario';
 
@@ -46,6 +47,28 @@ export const startIdleWorkout: Scenario = application =>
 
 export const startEmptyWorkout: Scenario = application => {
   startWorkout(application, { name: 'Workout', source: 'free', exercises: [] });
+};
+
+/** Every set is done, with more weight and reps than any in the demo history. */
+export const startRecordWorkout: Scenario = application => {
+  const exerciseIds = [
+    ...UPPER_EXERCISE_IDS,
+    'barbell-back-squat',
+    'barbell-behind-back-wrist-curl',
+    'barbell-overhead-press',
+    'machine-leg-press',
+  ];
+  const exercises = planExercises(application, exerciseIds);
+  const workout = startWorkout(application, { name: 'Test day', source: 'free', exercises });
+  for (const { id, weightKg } of listSets(workout)) {
+    application.stores.activeWorkout.updateWorkout(current =>
+      completeSet(
+        { ...current, ...updateSet(current, id, { weightKg: weightKg + 20, reps: 12 }) },
+        id,
+        workout.startedAt,
+      ),
+    );
+  }
 };
 
 /** Long names, a superset, a pinned note and every kind of measurement. */

@@ -4,6 +4,7 @@ import { addCustomExercises } from './customExercises';
 import {
   startEmptyWorkout,
   startLongWorkout,
+  startRecordWorkout,
   startUpperWorkout,
   startIdleWorkout,
 } from './activeWorkouts';
@@ -14,7 +15,7 @@ import { addRoutines } from './routines';
 import { dismissMapHint } from './mapHint';
 import { PROGRAM_SCENARIOS } from './programRuns';
 import type { Scenario } from './scenario';
-import { addDamagedRecord, markAsNewerFormat } from './storageFaults';
+import { addDamagedRecord, emptyStore, markAsNewerFormat } from './storageFaults';
 import { addUnusualWorkouts } from './unusualWorkouts';
 import { clearWeeklyMinimums } from './volumeTargets';
 
@@ -25,6 +26,8 @@ const SCENARIOS: Record<string, Scenario> = {
   'empty-workout': startEmptyWorkout,
   'idle-workout': startIdleWorkout,
   'long-workout': startLongWorkout,
+  'record-workout': startRecordWorkout,
+  'emptied-store': emptyStore,
   'damaged-record': addDamagedRecord,
   demo: (application, services) => {
     addDemoHistory(application, services);

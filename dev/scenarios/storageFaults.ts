@@ -7,6 +7,15 @@ export const addDamagedRecord: Scenario = (_application, { keyValueStore }) => {
   keyValueStore.set(routinesRecord.key, '[{"id":');
 };
 
+/** Empties the store once its snapshot is complete, so that the launch restores it. */
+export const emptyStore: Scenario = ({ database }, { keyValueStore }) => {
+  let hasMoreKeys = true;
+  while (hasMoreKeys) {
+    hasMoreKeys = database.updateSnapshot();
+  }
+  keyValueStore.clear();
+};
+
 export const markAsNewerFormat: Scenario = (_application, { keyValueStore }) => {
   keyValueStore.set(FORMAT_VERSION_KEY, String(FORMAT_VERSION + 1));
 };

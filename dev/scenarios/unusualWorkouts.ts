@@ -52,6 +52,12 @@ const WORKOUTS: WorkoutSpec[] = [
       sets: [INTERVAL, INTERVAL],
     })),
   },
+  {
+    name: 'Imported legs',
+    daysAgo: 7,
+    minutes: 0,
+    exercises: [{ exerciseId: 'barbell-back-squat', sets: [{ weightKg: 100 }, { weightKg: 100 }] }],
+  },
 ];
 
 function saveWorkoutSpec(application: Application, spec: WorkoutSpec): void {
@@ -76,6 +82,6 @@ function saveWorkoutSpec(application: Application, spec: WorkoutSpec): void {
   saveEditedWorkout(application, workout, { name, note, schedule, exercises });
 }
 
-/** A workout with long text, extreme numbers and every kind of set, and one of HIIT intervals. */
+/** Workouts with long text and extreme numbers, with HIIT intervals, and with no duration. */
 export const addUnusualWorkouts: Scenario = application =>
   WORKOUTS.forEach(spec => saveWorkoutSpec(application, spec));

@@ -31,6 +31,9 @@ test('unusual workouts and the editor', async ({ page }) => {
   await pressButton(page, /^Lunch circuit/);
   await captureScreen(page, 'workout-detail', 'hiit');
   await pressButton(page, 'Back');
+  await pressButton(page, /^Imported legs/);
+  await captureScreen(page, 'workout-detail', 'no-duration');
+  await pressButton(page, 'Back');
   await pressButton(page, /^Saturday heavy/);
   await captureScreen(page, 'workout-detail', 'long-content', { narrow: true });
   await page.getByText('Superset 1').last().scrollIntoViewIfNeeded();
@@ -42,6 +45,18 @@ test('unusual workouts and the editor', async ({ page }) => {
     .first()
     .fill('9000');
   await captureScreen(page, 'workout-editor', 'invalid');
+});
+
+test('summary with many records', async ({ page }) => {
+  await openPreview(page, ['demo', 'record-workout']);
+  await pressButton(page, 'Resume');
+  await captureScreen(page, 'runner', 'all-done');
+  await page.clock.setSystemTime('2027-01-23T12:15:00Z');
+  await pressButton(page, 'Finish workout');
+  await page.getByText('Workout done').waitFor();
+  await captureScreen(page, 'workout-summary', 'many-records', { narrow: true });
+  await pressButton(page, /^Show all \d+ records/);
+  await captureScreen(page, 'workout-summary', 'all-records');
 });
 
 test('summary with records', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { test } from '@playwright/test';
+import { test, type Route } from '@playwright/test';
 import { openBodyViewer, selectOption } from '@test/browser/bodyViewer';
 import { captureScreen } from '@test/browser/captureScreen';
 import { openPreview, pressButton } from '@test/browser/openPreview';
@@ -53,6 +53,17 @@ test('3D body', async ({ page }) => {
   await pressButton(page, 'Reset view');
   await selectOption(page, 'Volume');
   await captureScreen(page, 'map-3d', 'volume', { narrow: true });
+});
+
+test('3D body that fails to load', async ({ page }) => {
+  await openPreview(page, ['demo', 'no-map-hint']);
+  const modelRoute = new Promise<Route>(resolve => void page.route('**/*.glb', resolve));
+  await selectOption(page, '3D');
+  await page.getByText('Loading the 3D body').waitFor();
+  await captureScreen(page, 'map-3d', 'loading');
+  await (await modelRoute).abort();
+  await page.getByText(/^The 3D body couldn’t be shown/).waitFor();
+  await captureScreen(page, 'map-3d', 'failure');
 });
 
 test('large phone', async ({ page }) => {
