@@ -5,7 +5,7 @@ import { NO_DAMAGE } from '@/data/storage/damageCounts';
 import { useApplication } from '@/hooks/useApplication';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { Banner } from '@/ui/Banner';
-import { spacing } from '@/ui/theme/tokens';
+import { layout, spacing } from '@/ui/theme/tokens';
 import { useSave } from './useSave';
 
 /** Not a dialog: any read can find damage, and iOS cannot present a Modal beside an open one. */
@@ -35,5 +35,9 @@ export function DamageNotice(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  notice: {
+    paddingHorizontal: layout.screenPadding,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
 });

@@ -58,12 +58,9 @@ export const failure = {
     'Your data was saved by a newer version of Sinew. Nothing has been changed. Install the latest version to open it.',
   damageTitle: 'Some data couldn’t be read',
   repairTitle: 'Your data was repaired',
-  restoredMessage_one:
-    'Storage on this phone was damaged, so Sinew restored {{count}} item from its automatic copy.',
-  restoredMessage_other:
-    'Storage on this phone was damaged, so Sinew restored {{count}} items from its automatic copy.',
-  lostMessage_one:
-    '{{count}} saved item was damaged and has no copy. If you have an export, restore it from the Me tab.',
+  restoredMessage_one: 'Sinew restored {{count}} damaged item from its automatic copy.',
+  restoredMessage_other: 'Sinew restored {{count}} damaged items from its automatic copy.',
+  lostMessage_one: '{{count}} damaged item has no copy. If you have an export, restore it in Me.',
   lostMessage_other:
-    '{{count}} saved items were damaged and have no copy. If you have an export, restore it from the Me tab.',
+    '{{count}} damaged items have no copy. If you have an export, restore it in Me.',
 } as const;

@@ -27,7 +27,7 @@ export const progress = {
   },
   strength: {
     title: 'Strength',
-    empty: 'Finish a workout and each exercise gets a chart of its estimated 1RM and volume.',
+    empty: 'Finish a workout and each exercise gets a chart of its progress.',
     noHardSets: 'This exercise has no hard sets yet.',
     chooseExercise: 'Choose an exercise',
     loggedExercises: 'Logged exercises',

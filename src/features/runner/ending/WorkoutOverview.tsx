@@ -39,6 +39,7 @@ export function WorkoutOverview({ workout, variant }: WorkoutOverviewProps): Rea
               </Text>
               <ProgressBar
                 progress={progress.doneCount / progress.setCount}
+                trackColor="bodyInactive"
                 height={4}
                 style={styles.progress}
               />

@@ -38,7 +38,7 @@ export function FiguresCard({ totals, countsUp = false }: FiguresCardProps): Rea
 
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { flexDirection: 'row', paddingHorizontal: 0 },
-  column: { flex: 3, justifyContent: 'center' },
-  wide: { flex: 4 },
+  column: { flex: 2, justifyContent: 'center' },
+  wide: { flex: 3 },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.border },
 }));

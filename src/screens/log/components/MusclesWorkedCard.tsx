@@ -44,12 +44,12 @@ export function MusclesWorkedCard({
           {t(isIntervalWorkout ? 'log.figures.intervals' : 'log.figures.hardSets')}
         </Text>
       </Row>
-      <Row gap="md">
+      <Row gap="md" align="flex-start">
         <BodyPair
           height={Math.min(MAX_BODY_HEIGHT, width - RESERVED_WIDTH)}
           muscleColors={muscleColors}
         />
-        <Stack gap="xs" flex={1}>
+        <Stack gap="xs" flex={1} style={styles.legend}>
           {muscles.map(({ muscleId, setCount, isPrimary }) => (
             <Row key={muscleId} accessible>
               <View style={[styles.dot, isPrimary && styles.primaryDot]} />
@@ -68,6 +68,7 @@ export function MusclesWorkedCard({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  legend: { alignSelf: 'center' },
   dot: { width: 7, height: 7, borderRadius: radius.pill, backgroundColor: colors.accentMuted },
   primaryDot: { backgroundColor: colors.accent },
   name: { flex: 1 },

@@ -6,9 +6,10 @@ import { Button, type ButtonProps } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
+import { useIsNarrowWindow } from '@/ui/layout/useIsNarrowWindow';
 import { ProgressRing } from '@/ui/ProgressRing';
 import { Text } from '@/ui/Text';
-import { layout, spacing } from '@/ui/theme/tokens';
+import { layout, radius, spacing } from '@/ui/theme/tokens';
 
 const RING_SIZE = 48;
 
@@ -27,8 +28,13 @@ export function ProposalCard({
   action,
 }: ProposalCardProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   return (
-    <Card variant="inverse" padding="md" style={styles.card}>
+    <Card
+      variant="inverse"
+      padding={isNarrow ? 'sm' : 'md'}
+      style={[styles.card, isNarrow && styles.narrowCard]}
+    >
       <Row gap="md">
         <ProgressRing
           size={RING_SIZE}
@@ -56,4 +62,6 @@ export function ProposalCard({
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: layout.screenPadding, marginTop: spacing.xs, marginBottom: spacing.sm },
+  // Keeps the caption on one line, which leaves the body more height.
+  narrowCard: { marginHorizontal: spacing.md, borderRadius: radius.xl },
 });
