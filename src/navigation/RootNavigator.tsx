@@ -9,6 +9,7 @@ import { WorkoutEditorScreen } from '@/screens/log/WorkoutEditorScreen';
 import { WorkoutSummaryScreen } from '@/screens/log/WorkoutSummaryScreen';
 import { MuscleScreen } from '@/screens/map/MuscleScreen';
 import { InjuryEditorScreen } from '@/screens/me/injuries/InjuryEditorScreen';
+import { LicencesScreen } from '@/screens/me/privacy/LicencesScreen';
 import { PrivacyScreen } from '@/screens/me/privacy/PrivacyScreen';
 import { HealthSamplesScreen } from '@/screens/me/samples/HealthSamplesScreen';
 import { SampleEditorScreen } from '@/screens/me/samples/SampleEditorScreen';
@@ -121,6 +122,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="HealthSamples" getComponent={() => HealthSamplesScreen} />
       <Stack.Screen name="VolumeTargets" getComponent={() => VolumeTargetsScreen} />
       <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Screen name="Licences" getComponent={() => LicencesScreen} />
       <Stack.Group screenOptions={{ presentation: 'modal', animation: sheetAnimation }}>
         <Stack.Screen name="SampleEditor" getComponent={() => SampleEditorScreen} />
         <Stack.Screen name="InjuryEditor" getComponent={() => InjuryEditorScreen} />

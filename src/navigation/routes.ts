@@ -67,6 +67,7 @@ export type StackRoutes = {
   SampleEditor: { metric: HealthMetric; sample?: HealthSample };
   VolumeTargets: undefined;
   Privacy: undefined;
+  Licences: undefined;
   InjuryEditor: { injury: Injury } | undefined;
 
   // Import and restore

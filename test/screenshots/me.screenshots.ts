@@ -84,6 +84,9 @@ test('volume targets and privacy', async ({ page }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Privacy and licences');
   await captureScreen(page, 'privacy', 'top');
-  await page.getByText('Open-source libraries').scrollIntoViewIfNeeded();
+  await page.getByText('Licence texts').scrollIntoViewIfNeeded();
   await captureScreen(page, 'privacy', 'licences');
+  await pressButton(page, /^Licence texts/);
+  await pressButton(page, /^@expo-google-fonts/);
+  await captureScreen(page, 'licences', 'expanded', { narrow: true });
 });

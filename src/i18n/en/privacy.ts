@@ -27,6 +27,10 @@ export const privacy = {
     },
   },
   licences: 'Licences',
+  licenceTexts: 'Licence texts',
+  licenceTextsSummary: 'The full notices for the typeface, icons and open-source libraries',
+  otherPackages_one: 'also covers {{count}} other package',
+  otherPackages_other: 'also covers {{count}} other packages',
   credits: {
     figure: {
       title: 'MakeHuman',
@@ -43,10 +47,6 @@ export const privacy = {
     icons: {
       title: 'Lucide',
       text: 'The icons. © 2026 Lucide Icons and Contributors, ISC License. Some derive from Feather, © 2013-present Cole Bemis, MIT License.',
-    },
-    libraries: {
-      title: 'Open-source libraries',
-      text: 'Built with React Native, Expo, React Navigation, three.js, Victory and other libraries, under their authors’ licences.',
     },
   },
 } as const;

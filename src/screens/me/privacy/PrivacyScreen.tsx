@@ -24,7 +24,7 @@ const TOPICS = [
   { key: 'advice', icon: Stethoscope },
 ] as const;
 
-const CREDITS = ['figure', 'bodyMap', 'typeface', 'icons', 'libraries'] as const;
+const CREDITS = ['figure', 'bodyMap', 'typeface', 'icons'] as const;
 
 export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation();
@@ -50,6 +50,11 @@ export function PrivacyScreen(): ReactElement {
             subtitle={t(`privacy.credits.${key}.text`)}
           />
         ))}
+        <ListRow
+          title={t('privacy.licenceTexts')}
+          subtitle={t('privacy.licenceTextsSummary')}
+          onPress={() => navigation.navigate('Licences')}
+        />
       </ListGroup>
     </DetailScreen>
   );

@@ -1,0 +1,79 @@
+import { FlashList } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DetailScreen } from '@/components/DetailScreen';
+import notices from '@/content/licences.json';
+import { joinDetails } from '@/i18n/formatTraining';
+import { Icon } from '@/ui/Icon';
+import { Stack } from '@/ui/layout/Stack';
+import { ListGroupItem } from '@/ui/ListGroupItem';
+import { ListRow } from '@/ui/ListRow';
+import { Text } from '@/ui/Text';
+import { layout, spacing } from '@/ui/theme/tokens';
+
+export type LicenceNotice = { packageNames: string[]; licence: string; text: string };
+
+type LicenceRowProps = { notice: LicenceNotice; isExpanded: boolean; onToggle: () => void };
+
+function LicenceRow({ notice, isExpanded, onToggle }: LicenceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const [firstName = '', ...otherNames] = notice.packageNames;
+  const hasOthers = otherNames.length > 0;
+  return (
+    <>
+      <ListRow
+        title={firstName}
+        subtitle={joinDetails([
+          notice.licence,
+          hasOthers && t('privacy.otherPackages', { count: otherNames.length }),
+        ])}
+        trailing={
+          <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textSecondary" size={18} />
+        }
+        aria-expanded={isExpanded}
+        onPress={onToggle}
+      />
+      {isExpanded && (
+        <Stack style={styles.details}>
+          {hasOthers && <Text variant="captionStrong">{otherNames.join(', ')}</Text>}
+          <Text variant="caption" color="textSecondary">
+            {notice.text}
+          </Text>
+        </Stack>
+      )}
+    </>
+  );
+}
+
+export function LicencesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [expandedIndex, setExpandedIndex] = useState<number>();
+  return (
+    <DetailScreen scroll={false} title={t('privacy.licenceTexts')}>
+      <FlashList
+        data={notices}
+        extraData={expandedIndex}
+        contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom + spacing.lg }}
+        renderItem={({ item, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === notices.length - 1}>
+            <LicenceRow
+              notice={item}
+              isExpanded={index === expandedIndex}
+              onToggle={() => setExpandedIndex(index === expandedIndex ? undefined : index)}
+            />
+          </ListGroupItem>
+        )}
+      />
+    </DetailScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: layout.screenPadding },
+  details: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
