@@ -39,6 +39,15 @@ test('import', async ({ page }) => {
   await page.mouse.wheel(0, 900);
   await captureScreen(page, 'import', 'matches', { narrow: true });
 
+  await pressButton(page, /^Choose .*Kneeling/);
+  await captureScreen(page, 'import', 'match-picker', { narrow: true });
+  await pressButton(page, 'Close');
+
+  await page.evaluate(() => globalThis.fakeServices.keyValueStore.failWritesAfter(0));
+  await pressButton(page, 'Import 4 workouts');
+  await captureScreen(page, 'import', 'failed');
+  await page.evaluate(() => globalThis.fakeServices.keyValueStore.allowWrites());
+
   await pressButton(page, 'Import 4 workouts');
   await page.getByText('Imported from Strong').waitFor();
   await captureScreen(page, 'import', 'report', { narrow: true });
@@ -49,6 +58,29 @@ test('import', async ({ page }) => {
   await chooseFile(page, 'Choose a file', UNTIDY_CSV);
   await page.getByText('Nothing new in this file').waitFor();
   await captureScreen(page, 'import', 'nothing-new');
+});
+
+/** Delays the timers between the import's slices, so that its progress can be captured. */
+function delayImmediateTimers() {
+  const { setTimeout } = window;
+  Object.assign(window, {
+    setTimeout: (callback, delayMs = 1500) => setTimeout(callback, delayMs),
+  });
+}
+
+test('a long import', async ({ page }) => {
+  const rows = Array.from({ length: 900 }, (_, index) => {
+    const date = new Date(Date.UTC(2024, 0, 1 + index)).toISOString().slice(0, 10);
+    return `${date} 18:00:00,Legs,1h,Squat (Barbell),1,100,5,0,0,,,`;
+  });
+  await openPreview(page);
+  await openTab(page, 'Me');
+  await pressButton(page, /^Import workouts/);
+  await chooseFile(page, 'Choose a file', [UNTIDY_CSV.split('\n')[0], ...rows].join('\n'));
+  await page.getByRole('radio', { name: 'Kilograms' }).click();
+  await page.evaluate(delayImmediateTimers);
+  await pressButton(page, 'Import 900 workouts');
+  await captureScreen(page, 'import', 'progress');
 });
 
 test('restore and delete', async ({ page }) => {
