@@ -1,4 +1,6 @@
 import { getProgramTemplate } from '@/content/programs/programTemplates';
+import type { WorkoutQueries } from '@/data/history/workoutQueries';
+import type { LocalDate } from '@/domain/calendar';
 import { upsertById } from '@/domain/collections';
 import {
   abandonActiveRun,
@@ -7,7 +9,7 @@ import {
   isCurrentDayWorkout,
   type ProgramRun,
 } from '@/domain/programRun';
-import type { FinishedWorkout, Workout } from '@/domain/workout';
+import type { FinishedWorkout, ProgramPosition, Workout } from '@/domain/workout';
 import { getToday } from '@/services/clock';
 import type { Stores } from '@/stores/stores';
 import type { Application } from './application';
@@ -63,6 +65,18 @@ export function advanceRunOfWorkout(stores: Stores, workout: FinishedWorkout): v
   if (run && isCurrentDayWorkout(run, workout)) {
     saveRun(stores, advanceRun(run, getProgramTemplate(run.templateId), workout.localDate));
   }
+}
+
+/** Returns the days of `run` that have a workout, reading from its start date to `today`. */
+export function listLoggedPositions(
+  history: WorkoutQueries,
+  run: ProgramRun,
+  today: LocalDate,
+): ProgramPosition[] {
+  return history
+    .listWorkoutsInRange({ first: run.startDate, last: today })
+    .filter(workout => workout.programRunId === run.id)
+    .flatMap(workout => workout.programPosition ?? []);
 }
 
 /** True for a workout in a deload week of a program, which proposes no progression. */

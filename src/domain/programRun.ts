@@ -31,15 +31,24 @@ export function getRunPosition(run: ProgramRun): ProgramPosition {
   return { week: run.currentWeek, day: run.currentDay };
 }
 
-type DayStatus = 'past' | 'current' | 'future';
+function comparePositions(first: ProgramPosition, second: ProgramPosition): number {
+  return first.week - second.week || first.day - second.day;
+}
 
-/** A past day was either finished or skipped. */
-export function getDayStatus(run: ProgramRun, position: ProgramPosition): DayStatus {
-  const order = position.week - run.currentWeek || position.day - run.currentDay;
-  if (order === 0) {
-    return 'current';
+export type DayStatus = 'done' | 'skipped' | 'current' | 'future';
+
+/** A day before the current day of `run` is skipped unless it is one of `loggedPositions`. */
+export function getDayStatus(
+  run: ProgramRun,
+  position: ProgramPosition,
+  loggedPositions: readonly ProgramPosition[],
+): DayStatus {
+  const order = comparePositions(position, getRunPosition(run));
+  if (order >= 0) {
+    return order === 0 ? 'current' : 'future';
   }
-  return order < 0 ? 'past' : 'future';
+  const isLogged = loggedPositions.some(logged => comparePositions(logged, position) === 0);
+  return isLogged ? 'done' : 'skipped';
 }
 
 export function isCurrentDayWorkout(run: ProgramRun, workout: Workout): boolean {
@@ -47,7 +56,7 @@ export function isCurrentDayWorkout(run: ProgramRun, workout: Workout): boolean 
   return (
     programRunId === run.id &&
     programPosition !== null &&
-    getDayStatus(run, programPosition) === 'current'
+    comparePositions(programPosition, getRunPosition(run)) === 0
   );
 }
 

@@ -2,13 +2,19 @@ import { createProgramScenario } from '@dev/scenarios/programRuns';
 import { NOW } from '@test/fixtures/workouts';
 import { openTestApplication } from '@test/support/openTestApplication';
 import { listWorkoutIds } from '@test/support/storage';
-import { leaveProgram, skipProgramDay, startProgram } from '@/application/programRuns';
+import {
+  leaveProgram,
+  listLoggedPositions,
+  skipProgramDay,
+  startProgram,
+} from '@/application/programRuns';
 import { finishWorkout, startWorkout } from '@/application/workoutLifecycle';
 import { getProgramTemplate } from '@/content/programs/programTemplates';
 import { StorageWriteError } from '@/data/errors';
 import {
   findPreviousPosition,
   findRecentlyCompletedRun,
+  getDayStatus,
   getRunPosition,
   planProgramDay,
 } from '@/domain/programRun';
@@ -188,6 +194,32 @@ describe('changing the history', () => {
     application.stores.history.getValue().removeWorkouts([workout.id]);
 
     expect(getPosition(application)).toEqual({ week: 1, day: 2 });
+  });
+});
+
+describe('the status of a day', () => {
+  function listFirstWeekStatuses(application) {
+    const run = getRun(application);
+    const history = application.stores.history.getValue();
+    const loggedPositions = listLoggedPositions(history, run, '2027-01-13');
+    return [1, 2, 3].map(day => getDayStatus(run, { week: 1, day }, loggedPositions));
+  }
+
+  it('distinguishes a finished day from a skipped one', () => {
+    const application = openWithRun();
+
+    completeDay(application);
+    skipProgramDay(application, getRun(application));
+
+    expect(listFirstWeekStatuses(application)).toEqual(['done', 'skipped', 'current']);
+  });
+
+  it('becomes done when a skipped day is repeated', () => {
+    const application = openWithRun({ currentDay: 2 });
+
+    completeDay(application, { week: 1, day: 1 });
+
+    expect(listFirstWeekStatuses(application)).toEqual(['done', 'current', 'future']);
   });
 });
 

@@ -82,7 +82,7 @@ export function ActiveProgramCard({ programDay }: ActiveProgramCardProps): React
           )}
         </Row>
       </Touchable>
-      <WeekProgress week={week} currentDay={run.currentDay} />
+      <WeekProgress run={run} week={week} />
       {cautionCount > 0 && (
         <Row>
           <Icon icon={TriangleAlert} color="textInverse" size={16} />

@@ -1,33 +1,51 @@
+import Check from 'lucide-react-native/icons/check';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ProgramWeek } from '@/domain/program';
+import type { ProgramRun } from '@/domain/programRun';
+import { useProgramDayStatus } from '@/hooks/useProgramDayStatus';
+import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 
-type WeekProgressProps = { week: ProgramWeek; currentDay: number };
+type WeekProgressProps = { run: ProgramRun; week: ProgramWeek };
 
-/** One labelled segment for each day of `week`, for an inverse card. */
-export function WeekProgress({ week, currentDay }: WeekProgressProps): ReactElement {
+const DAY_STYLES = {
+  done: { barColor: 'accentOnInverse', textColor: 'textInverseSecondary', icon: Check },
+  skipped: {
+    barColor: 'surfaceInverseInset',
+    textColor: 'textInverseSecondary',
+    icon: SkipForward,
+  },
+  current: { barColor: 'textInverse', textColor: 'textInverse', icon: undefined },
+  future: { barColor: 'surfaceInverseInset', textColor: 'textInverseSecondary', icon: undefined },
+} as const;
+
+/** One labelled segment for each day of the current `week` of `run`, for an inverse card. */
+export function WeekProgress({ run, week }: WeekProgressProps): ReactElement {
+  const getStatus = useProgramDayStatus(run);
   return (
     <Row aria-hidden gap="xs" align="flex-start">
-      {week.days.map((day, index) => (
-        <Stack key={index} gap="xs" flex={1}>
-          <ProgressBar
-            progress={index + 1 < currentDay ? 1 : 0}
-            color="accentOnInverse"
-            trackColor={index + 1 === currentDay ? 'textInverse' : 'surfaceInverseInset'}
-            height={4}
-          />
-          <Text
-            variant="label"
-            color={index + 1 === currentDay ? 'textInverse' : 'textInverseSecondary'}
-            numberOfLines={2}
-          >
-            {day.name}
-          </Text>
-        </Stack>
-      ))}
+      {week.days.map((day, index) => {
+        const status = getStatus({ week: run.currentWeek, day: index + 1 });
+        const { barColor, textColor, icon } = DAY_STYLES[status];
+        return (
+          <Stack key={index} gap="xs" flex={1}>
+            <ProgressBar progress={1} color={barColor} height={4} />
+            <Row gap="xxs" wrap>
+              {icon && <Icon icon={icon} color={textColor} size={11} />}
+              <Text variant="label" color={textColor} numberOfLines={2} style={styles.name}>
+                {day.name}
+              </Text>
+            </Row>
+          </Stack>
+        );
+      })}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

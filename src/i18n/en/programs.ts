@@ -23,7 +23,7 @@ export const programs = {
   todayLabel: 'Today · Day {{day}}',
   startsOn: 'Starts {{date}}',
   active: 'Active',
-  upNext: 'Up next',
+  dayStatus: { done: 'Done', skipped: 'Skipped', current: 'Up next' },
   progress: 'Program progress',
   startDay: 'Start day',
   startEarly: 'Start early',

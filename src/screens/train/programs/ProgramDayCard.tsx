@@ -1,5 +1,7 @@
+import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +10,7 @@ import { ExerciseThumbnail } from '@/components/exercise/ExerciseThumbnail';
 import { listCautionedExercises } from '@/domain/cautions';
 import { sumBy } from '@/domain/collections';
 import type { ProgramDay } from '@/domain/program';
+import type { DayStatus } from '@/domain/programRun';
 import { estimateMinutes } from '@/domain/workoutPlan';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { joinDetails } from '@/i18n/formatTraining';
@@ -23,17 +26,24 @@ import { Touchable } from '@/ui/Touchable';
 type ProgramDayCardProps = {
   day: ProgramDay;
   dayNumber: number;
-  isCurrent: boolean;
+  status: DayStatus;
   isExpanded: boolean;
   onToggle: () => void;
   /** Shown while expanded. */
   children: ReactNode;
 };
 
+const STATUS_STYLES = {
+  done: { statusColor: 'textPrimary', statusIcon: Check },
+  skipped: { statusColor: 'textSecondary', statusIcon: SkipForward },
+  current: { statusColor: 'accentText', statusIcon: undefined },
+  future: { statusColor: 'textSecondary', statusIcon: undefined },
+} as const;
+
 export function ProgramDayCard({
   day,
   dayNumber,
-  isCurrent,
+  status,
   isExpanded,
   onToggle,
   children,
@@ -44,18 +54,21 @@ export function ProgramDayCard({
   const thumbnailCount = useIsNarrowWindow() ? 2 : 3;
   const exercises = day.exercises.map(planned => getExercise(planned.exerciseId));
   const hasCaution = listCautionedExercises(exercises, injuries).length > 0;
+  const { statusColor, statusIcon } = STATUS_STYLES[status];
   return (
     <Card padding="none">
       <Touchable feedback="opacity" aria-expanded={isExpanded} onPress={onToggle}>
         <Row style={styles.header}>
           <Stack gap="xxs" flex={1}>
-            <Text variant="label" color={isCurrent ? 'accentText' : 'textSecondary'} uppercase>
-              {joinDetails([
-                t('programs.day', { day: dayNumber }),
-                isCurrent && t('programs.upNext'),
-              ])}
-            </Text>
-
+            <Row gap="xs">
+              <Text variant="label" color={statusColor} uppercase>
+                {joinDetails([
+                  t('programs.day', { day: dayNumber }),
+                  status !== 'future' && t(`programs.dayStatus.${status}`),
+                ])}
+              </Text>
+              {statusIcon && <Icon icon={statusIcon} color={statusColor} size={13} />}
+            </Row>
             <Row>
               <Text variant="headline">{day.name}</Text>
               {hasCaution && <Icon icon={TriangleAlert} size={15} />}

@@ -7,9 +7,10 @@ import { useSave } from '@/components/useSave';
 import { getProgramTemplate } from '@/content/programs/programTemplates';
 import { listCautionedExercises } from '@/domain/cautions';
 import { getProgramWeek, type ExerciseSwaps } from '@/domain/program';
-import { getDayStatus, getRunPosition } from '@/domain/programRun';
+import { getRunPosition } from '@/domain/programRun';
 import { applyExerciseSwaps } from '@/domain/programSwaps';
 import { useApplication } from '@/hooks/useApplication';
+import { useProgramDayStatus } from '@/hooks/useProgramDayStatus';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useTodayProgramDay } from '@/hooks/useTodayProgramDay';
 import type { ScreenProps } from '@/navigation/routes';
@@ -35,6 +36,7 @@ export function ProgramDetailScreen({ route }: ScreenProps<'ProgramDetail'>): Re
   const todayProgramDay = useTodayProgramDay();
   const programDay = todayProgramDay?.run.templateId === templateId ? todayProgramDay : undefined;
   const run = programDay?.run;
+  const getStatus = useProgramDayStatus(run);
   // Until the user chooses, the week and the expanded day follow the run. Null collapses every day.
   const [chosenWeek, setChosenWeek] = useState<number>();
   const [chosenDay, setChosenDay] = useState<number | null>();
@@ -95,14 +97,14 @@ export function ProgramDetailScreen({ route }: ScreenProps<'ProgramDetail'>): Re
       </Text>
       {week.days.map((day, index) => {
         const position = { week: weekNumber, day: index + 1 };
-        const status = run ? getDayStatus(run, position) : 'future';
+        const status = getStatus(position);
         const isExpanded = expandedDay === position.day;
         return (
           <ProgramDayCard
             key={position.day}
             day={day}
             dayNumber={position.day}
-            isCurrent={status === 'current'}
+            status={status}
             isExpanded={isExpanded}
             onToggle={() => setChosenDay(isExpanded ? null : position.day)}
           >
@@ -113,7 +115,7 @@ export function ProgramDetailScreen({ route }: ScreenProps<'ProgramDetail'>): Re
               swaps={swaps}
               onSwapsChange={changeSwaps}
             />
-            {programDay && status === 'past' && (
+            {programDay && (status === 'done' || status === 'skipped') && (
               <RepeatDayButton programDay={programDay} position={position} />
             )}
           </ProgramDayCard>
