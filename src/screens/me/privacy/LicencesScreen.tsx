@@ -4,16 +4,16 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DetailScreen } from '@/components/DetailScreen';
 import notices from '@/content/licences.json';
 import { joinDetails } from '@/i18n/formatTraining';
 import { Icon } from '@/ui/Icon';
 import { Stack } from '@/ui/layout/Stack';
+import { useListContentStyle } from '@/ui/layout/useListContentStyle';
 import { ListGroupItem } from '@/ui/ListGroupItem';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
-import { layout, spacing } from '@/ui/theme/tokens';
+import { spacing } from '@/ui/theme/tokens';
 
 export type LicenceNotice = { packageNames: string[]; licence: string; text: string };
 
@@ -51,14 +51,14 @@ function LicenceRow({ notice, isExpanded, onToggle }: LicenceRowProps): ReactEle
 
 export function LicencesScreen(): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const contentStyle = useListContentStyle();
   const [expandedIndex, setExpandedIndex] = useState<number>();
   return (
     <DetailScreen scroll={false} title={t('privacy.licenceTexts')}>
       <FlashList
         data={notices}
         extraData={expandedIndex}
-        contentContainerStyle={{ ...styles.list, paddingBottom: insets.bottom + spacing.lg }}
+        contentContainerStyle={contentStyle}
         renderItem={({ item, index }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === notices.length - 1}>
             <LicenceRow
@@ -74,6 +74,5 @@ export function LicencesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: layout.screenPadding },
   details: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailScreen } from '@/components/DetailScreen';
+import type { ScreenProps } from '@/navigation/routes';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout/Row';
@@ -26,7 +27,7 @@ const TOPICS = [
 
 const CREDITS = ['figure', 'bodyMap', 'typeface', 'icons'] as const;
 
-export function PrivacyScreen(): ReactElement {
+export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactElement {
   const { t } = useTranslation();
   return (
     <DetailScreen title={t('privacy.title')}>
