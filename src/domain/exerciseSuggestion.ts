@@ -2,6 +2,7 @@ import type { Exercise } from './exercise';
 import { tokenizeExerciseName } from './exerciseName';
 
 const MIN_SIMILARITY = 0.6;
+const MAX_SIMILAR_EXERCISE_COUNT = 6;
 
 export function isAssistedName(name: string): boolean {
   return /\bassisted\b/i.test(name);
@@ -14,6 +15,22 @@ function computeSimilarity(
 ): number {
   const sharedCount = secondWords.filter(word => firstWords.has(word)).length;
   return (2 * sharedCount) / (firstWords.size + secondWords.length);
+}
+
+/** Returns the `exercises` whose name or alias shares the most words with `name`, closest first. */
+export function listSimilarExercises(name: string, exercises: readonly Exercise[]): Exercise[] {
+  const words = new Set(tokenizeExerciseName(name));
+  const scoreName = (otherName: string) =>
+    computeSimilarity(words, [...new Set(tokenizeExerciseName(otherName))]);
+  return exercises
+    .map(exercise => ({
+      exercise,
+      similarity: Math.max(...[exercise.name, ...exercise.aliases].map(scoreName)),
+    }))
+    .filter(({ similarity }) => similarity > 0)
+    .sort((first, second) => second.similarity - first.similarity)
+    .slice(0, MAX_SIMILAR_EXERCISE_COUNT)
+    .map(({ exercise }) => exercise);
 }
 
 /**

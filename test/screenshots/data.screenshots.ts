@@ -36,6 +36,7 @@ test('import', async ({ page }) => {
   await page.getByText('From Strong', { exact: true }).waitFor();
   await captureScreen(page, 'import', 'preview', { narrow: true });
   await page.getByRole('radio', { name: 'Kilograms' }).click();
+  await pressButton(page, /^Match Slow/);
   await page.mouse.wheel(0, 900);
   await captureScreen(page, 'import', 'matches', { narrow: true });
 

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportPreview } from '@/application/import/importPreview';
@@ -7,14 +8,15 @@ import { formatDate } from '@/i18n/formatDates';
 import { formatNumber } from '@/i18n/formatNumbers';
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
 import { Stat } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
 
-type FileSummaryProps = { preview: ImportPreview; title: string };
+type FileSummaryProps = { preview: ImportPreview; title: string; icon?: LucideIcon };
 
-export function FileSummary({ preview, title }: FileSummaryProps): ReactElement {
+export function FileSummary({ preview, title, icon }: FileSummaryProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { workouts, duplicateCount, futureCount } = preview;
@@ -29,14 +31,17 @@ export function FileSummary({ preview, title }: FileSummaryProps): ReactElement 
   return (
     <>
       <Card variant="inverse" gap="lg">
-        <Stack gap="xxs">
-          <Text role="heading" variant="title" color="textInverse">
-            {title}
-          </Text>
-          <Text variant="caption" color="textInverseSecondary">
-            {[...new Set(boundaryDates)].join(' – ')}
-          </Text>
-        </Stack>
+        <Row gap="md">
+          <Stack gap="xxs" flex={1}>
+            <Text role="heading" variant="title" color="textInverse">
+              {title}
+            </Text>
+            <Text variant="caption" color="textInverseSecondary">
+              {[...new Set(boundaryDates)].join(' – ')}
+            </Text>
+          </Stack>
+          {icon && <Icon icon={icon} color="accentOnInverse" size={32} />}
+        </Row>
         <Row gap="xxl" wrap>
           {(['workouts', 'sets', 'exercises'] as const).map(name => (
             <Stat

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/ui/Card';
 import { ModalScreen } from '@/ui/layout/ModalScreen';
 import { useListContentStyle } from '@/ui/layout/useListContentStyle';
@@ -34,10 +34,13 @@ export function LineList<Item>({
   const showAll = { label: t('csvImport.showAll'), onPress: () => setIsExpanded(true) };
   return (
     <Card gap="sm">
-      <SectionHeader
-        title={title}
-        action={items.length > VISIBLE_LINE_COUNT ? showAll : undefined}
-      />
+      <View style={styles.header}>
+        {' '}
+        <SectionHeader
+          title={title}
+          action={items.length > VISIBLE_LINE_COUNT ? showAll : undefined}
+        />
+      </View>
       {items.slice(0, VISIBLE_LINE_COUNT).map((item, index) => (
         <Text key={index} variant="caption" color="textSecondary">
           {formatItem(item)}
@@ -62,5 +65,7 @@ export function LineList<Item>({
 }
 
 const styles = StyleSheet.create({
+  // Cancels the top padding of the section header.
+  header: { marginTop: -spacing.sm },
   line: { paddingVertical: spacing.sm },
 });

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExerciseBrowser } from '@/components/exercise/ExerciseBrowser';
+import type { ExerciseSection } from '@/components/exercise/ExerciseList';
 import type { Exercise } from '@/domain/exercise';
 import type { ExerciseFilter } from '@/domain/exerciseFilter';
+import { listSimilarExercises } from '@/domain/exerciseSuggestion';
 import { ModalScreen } from '@/ui/layout/ModalScreen';
 
 type MatchPageProps = {
@@ -15,6 +17,17 @@ type MatchPageProps = {
 export function MatchPage({ name, onClose, onPick }: MatchPageProps): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<ExerciseFilter>({ query: '' });
+
+  function arrangeSections(catalogSection: ExerciseSection): ExerciseSection[] {
+    const similarExercises = listSimilarExercises(name, catalogSection.exercises);
+    const otherExercises = catalogSection.exercises.filter(
+      exercise => !similarExercises.includes(exercise),
+    );
+    return [
+      { title: t('csvImport.similarNames'), exercises: similarExercises },
+      { ...catalogSection, title: t('library.moreExercises'), exercises: otherExercises },
+    ];
+  }
 
   function pickExercise(exercise: Exercise): void {
     onClose();
@@ -31,6 +44,7 @@ export function MatchPage({ name, onClose, onPick }: MatchPageProps): ReactEleme
     >
       <ExerciseBrowser
         browser={{ filter, setFilter }}
+        arrangeSections={arrangeSections}
         getRowProps={exercise => ({ onPress: () => pickExercise(exercise) })}
       />
     </ModalScreen>

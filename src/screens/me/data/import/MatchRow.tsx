@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
@@ -6,6 +7,7 @@ import type { UnknownExercise } from '@/data/csv-import/exerciseMatching';
 import type { Exercise } from '@/domain/exercise';
 import { joinDetails } from '@/i18n/formatTraining';
 import { Button } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/layout/Row';
 import { ListRow } from '@/ui/ListRow';
@@ -45,7 +47,7 @@ export function MatchRow({ unknownExercise, match, onChange }: MatchRowProps): R
         <Button
           label={t('csvImport.acceptSuggestion')}
           aria-label={t('csvImport.acceptSuggestionLabel', { name, suggestion: suggestion.name })}
-          variant="inverse"
+          variant="subtle"
           size="small"
           onPress={() => onChange(suggestion)}
         />
@@ -63,6 +65,7 @@ export function MatchRow({ unknownExercise, match, onChange }: MatchRowProps): R
       <ListRow
         title={name}
         subtitle={joinDetails([t('common.setCount', { count: setCount }), describeMatch()])}
+        badge={match && <Icon icon={CircleCheck} color="accentText" size={16} />}
         action={actions}
       />
       <PageModal visible={isChoosing} onClose={() => setIsChoosing(false)}>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ImportPreview } from '@/application/import/importPreview';
 import { WEIGHT_UNITS, type WeightUnit } from '@/domain/units';
-import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
 import { Stack } from '@/ui/layout/Stack';
 import { SectionHeader } from '@/ui/SectionHeader';
@@ -15,23 +14,16 @@ import { SkippedRows } from './SkippedRows';
 
 type PreviewHeaderProps = {
   preview: ImportPreview;
-  hasFailed: boolean;
   /** Undefined until the user chooses: a default would import pounds as kilograms unnoticed. */
   unit: WeightUnit | undefined;
   onUnitChange: (unit: WeightUnit) => void;
 };
 
-export function PreviewHeader({
-  preview,
-  hasFailed,
-  unit,
-  onUnitChange,
-}: PreviewHeaderProps): ReactElement {
+export function PreviewHeader({ preview, unit, onUnitChange }: PreviewHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { sourceApp } = preview;
   return (
     <Stack gap="md" style={styles.header}>
-      {hasFailed && <Banner variant="error" message={t('csvImport.failed')} />}
       <FileSummary preview={preview} title={t('csvImport.fromApp', { sourceApp })} />
       {preview.isUnitRequired && (
         <Card gap="sm">

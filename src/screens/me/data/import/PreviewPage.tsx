@@ -7,16 +7,16 @@ import type { ImportPreview } from '@/application/import/importPreview';
 import type { ImportReport } from '@/application/import/runImport';
 import type { Exercise } from '@/domain/exercise';
 import type { WeightUnit } from '@/domain/units';
+import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { Stack } from '@/ui/layout/Stack';
 import { ListGroupItem } from '@/ui/ListGroupItem';
-import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
 import { layout } from '@/ui/theme/tokens';
 import { ImportPage } from './ImportPage';
 import { MatchRow } from './MatchRow';
 import { PreviewHeader } from './PreviewHeader';
+import { ProgressPage } from './ProgressPage';
 import { SkippedRows } from './SkippedRows';
 import { useImportRun } from './useImportRun';
 
@@ -57,26 +57,26 @@ export function PreviewPage({ preview, onCancel, onImported }: PreviewPageProps)
     );
   }
   if (progress !== undefined) {
-    return (
-      <ImportPage>
-        <Stack gap="lg" justify="center" style={styles.progress}>
-          <Text variant="title" align="center">
-            {t('csvImport.importing')}
-          </Text>
-          <ProgressBar progress={progress} label={t('csvImport.importing')} height={10} />
-        </Stack>
-      </ImportPage>
-    );
+    return <ProgressPage progress={progress} workoutCount={workouts.length} />;
   }
+  const isUnitMissing = preview.isUnitRequired && !unit;
   return (
     <ImportPage
       scroll={false}
       footer={
-        <Button
-          label={t('csvImport.confirm', { count: workouts.length })}
-          disabled={preview.isUnitRequired && !unit}
-          onPress={() => startImport({ unit: unit ?? 'kg', confirmedMatches })}
-        />
+        <>
+          {hasFailed && <Banner variant="error" message={t('csvImport.failed')} />}
+          {isUnitMissing && (
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('csvImport.unitHint')}
+            </Text>
+          )}
+          <Button
+            label={t('csvImport.confirm', { count: workouts.length })}
+            disabled={isUnitMissing}
+            onPress={() => startImport({ unit: unit ?? 'kg', confirmedMatches })}
+          />
+        </>
       }
     >
       <FlashList
@@ -84,14 +84,7 @@ export function PreviewPage({ preview, onCancel, onImported }: PreviewPageProps)
         extraData={confirmedMatches}
         keyExtractor={unknownExercise => unknownExercise.name}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <PreviewHeader
-            preview={preview}
-            hasFailed={hasFailed}
-            unit={unit}
-            onUnitChange={setUnit}
-          />
-        }
+        ListHeaderComponent={<PreviewHeader preview={preview} unit={unit} onUnitChange={setUnit} />}
         renderItem={({ item, index }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === unknownExercises.length - 1}>
             <MatchRow
@@ -107,6 +100,5 @@ export function PreviewPage({ preview, onCancel, onImported }: PreviewPageProps)
 }
 
 const styles = StyleSheet.create({
-  progress: { flex: 1 },
   list: { paddingHorizontal: layout.screenPadding, paddingBottom: layout.screenPadding },
 });

@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportPreview } from '@/application/import/importPreview';
@@ -35,6 +36,7 @@ export function ReportPage({ preview, report, onUndone, onDone }: ReportPageProp
     >
       <FileSummary
         preview={preview}
+        icon={CircleCheck}
         title={t('csvImport.importedFromApp', { sourceApp: batch.sourceApp })}
       />
       {customCount > 0 && (
