@@ -76,6 +76,7 @@ test('pickers', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Add exercise');
   await page.getByRole('checkbox', { name: / · / }).nth(1).click();
+  await page.getByRole('checkbox', { name: / · / }).nth(3).click();
   await captureScreen(page, 'exercise-picker', 'recent', { narrow: true });
   await searchExercises(page, 'belt');
   await captureScreen(page, 'exercise-picker', 'custom', { narrow: true });

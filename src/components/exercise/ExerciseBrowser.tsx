@@ -73,7 +73,7 @@ export function ExerciseBrowser({
               exercise.isCustom && (
                 <IconButton
                   icon={Ellipsis}
-                  variant="subtle"
+                  variant="plain"
                   label={t('customExercise.menu', { name: exercise.name })}
                   onPress={() => setMenuExercise(exercise)}
                 />

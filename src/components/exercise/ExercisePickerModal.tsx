@@ -9,6 +9,7 @@ import { ModalScreen } from '@/ui/layout/ModalScreen';
 import { PageModal } from '@/ui/overlays/PageModal';
 import { ExerciseBrowser } from './ExerciseBrowser';
 import type { ExerciseSection } from './ExerciseList';
+import { SelectedExercises } from './SelectedExercises';
 import { SelectionMark } from './SelectionMark';
 import { useExerciseBrowser } from './useExerciseBrowser';
 
@@ -61,15 +62,18 @@ function PickerPage({ onClose, onPick }: PickerPageProps): ReactElement {
       actions={browser.createButton}
       scroll={false}
       footer={
-        <Button
-          label={
-            selection.length > 0
-              ? t('library.picker.add', { count: selection.length })
-              : t('library.picker.addNone')
-          }
-          disabled={selection.length === 0}
-          onPress={confirmSelection}
-        />
+        <>
+          <SelectedExercises exercises={selection} onDeselect={toggleExercise} />
+          <Button
+            label={
+              selection.length > 0
+                ? t('library.picker.add', { count: selection.length })
+                : t('library.picker.addNone')
+            }
+            disabled={selection.length === 0}
+            onPress={confirmSelection}
+          />
+        </>
       }
     >
       <ExerciseBrowser

@@ -13,6 +13,7 @@ export const library = {
   picker: {
     title: 'Add exercises',
     recent: 'Recent',
+    deselect: 'Deselect {{name}}',
     addNone: 'Select exercises',
     add_one: 'Add {{count}} exercise',
     add_other: 'Add {{count}} exercises',
@@ -47,6 +48,7 @@ export const exerciseDetail = {
 export const exerciseHistory = {
   title: 'History',
   records: 'Records',
+  viewCharts: 'View charts',
   workouts: 'Workouts',
   recordBadge_one: '{{count}} record',
   recordBadge_other: '{{count}} records',

@@ -62,7 +62,14 @@ export function ExerciseHistoryScreen({
           )}
           ListHeaderComponent={
             <Stack gap="sm">
-              <RecordCards exercise={exercise} records={records} onOpen={openWorkout} />
+              <RecordCards
+                exercise={exercise}
+                records={records}
+                onOpen={openWorkout}
+                onOpenCharts={() =>
+                  navigation.navigate('ExerciseProgress', { exerciseId }, { pop: true })
+                }
+              />
               <SectionHeader variant="label" title={t('exerciseHistory.workouts')} />
             </Stack>
           }

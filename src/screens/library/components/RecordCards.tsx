@@ -6,7 +6,7 @@ import type { PersonalRecord } from '@/domain/records';
 import { useToday } from '@/hooks/useToday';
 import { useWeightUnit } from '@/hooks/useWeightUnit';
 import { formatDate } from '@/i18n/formatDates';
-import { formatSet, toRecordQuantity } from '@/i18n/formatTraining';
+import { formatSet, joinDetails, toRecordQuantity } from '@/i18n/formatTraining';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/layout/Row';
 import { SectionHeader } from '@/ui/SectionHeader';
@@ -17,9 +17,15 @@ type RecordCardsProps = {
   exercise: Exercise;
   records: readonly PersonalRecord[];
   onOpen: (workoutId: string) => void;
+  onOpenCharts: () => void;
 };
 
-export function RecordCards({ exercise, records, onOpen }: RecordCardsProps): ReactElement | null {
+export function RecordCards({
+  exercise,
+  records,
+  onOpen,
+  onOpenCharts,
+}: RecordCardsProps): ReactElement | null {
   const { t } = useTranslation();
   const unit = useWeightUnit(exercise.id);
   const today = useToday();
@@ -27,13 +33,18 @@ export function RecordCards({ exercise, records, onOpen }: RecordCardsProps): Re
 
   return (
     <>
-      <SectionHeader variant="label" title={t('exerciseHistory.records')} />
+      <SectionHeader
+        variant="label"
+        title={t('exerciseHistory.records')}
+        action={{ label: t('exerciseHistory.viewCharts'), onPress: onOpenCharts }}
+      />
       <Row wrap align="stretch">
         {records.map((record, index) => {
           const isLeading = index === 0;
           const hasLoad = record.kind !== 'maxDuration' && record.weightKg > 0;
           const setText = formatSet({ ...record, durationSec: null }, exercise.measurement, unit);
           const dateText = formatDate(record.date, today, 'short');
+          const details = hasLoad ? [setText, dateText] : [dateText];
           return (
             <Card
               key={record.kind}
@@ -53,7 +64,7 @@ export function RecordCards({ exercise, records, onOpen }: RecordCardsProps): Re
                 {...toRecordQuantity(record.kind, record.value, unit)}
                 size={isLeading ? 'large' : 'medium'}
                 onInverse={isLeading}
-                caption={(hasLoad ? [setText, dateText] : [dateText]).join('\n')}
+                caption={isLeading ? joinDetails(details) : details.join('\n')}
               />
             </Card>
           );
