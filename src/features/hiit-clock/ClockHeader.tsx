@@ -23,24 +23,24 @@ export function ClockHeader({ circuit, round, offsetMs }: ClockHeaderProps): Rea
   }));
   return (
     <Stack gap="md">
-      <Row gap="md" align="flex-start">
-        <Stack gap="none" flex={1}>
+      <Stack gap="none">
+        <Row justify="space-between" wrap>
           <Text role="heading" variant="title" color="textInverse" tabular>
             {t('hiit.clock.round', { round, total: circuit.rounds })}
           </Text>
-          <Text variant="caption" color="textInverseSecondary" numberOfLines={1}>
-            {joinDetails([circuit.name, formatIntervals(circuit)])}
-          </Text>
-        </Stack>
-        <Stack accessible gap="none" align="flex-end">
-          <Text variant="title" color="textInverse" tabular>
-            {formatClock(countRemainingSeconds(offsetMs, getEndOffset(circuit)))}
-          </Text>
-          <Text variant="caption" color="textInverseSecondary">
-            {t('hiit.clock.timeLeft')}
-          </Text>
-        </Stack>
-      </Row>
+          <Row accessible gap="xs" align="baseline">
+            <Text variant="title" color="textInverse" tabular>
+              {formatClock(countRemainingSeconds(offsetMs, getEndOffset(circuit)))}
+            </Text>
+            <Text variant="caption" color="textInverseSecondary">
+              {t('hiit.clock.timeLeft')}
+            </Text>
+          </Row>
+        </Row>
+        <Text variant="caption" color="textInverseSecondary" numberOfLines={1}>
+          {joinDetails([circuit.name, formatIntervals(circuit)])}
+        </Text>
+      </Stack>
       <SegmentedProgressBar
         label={t('hiit.clock.progress')}
         segments={segments}

@@ -12,17 +12,17 @@ export function SaveFailure({ roundCount, onRetry, onDiscard }: SaveFailureProps
   return (
     <>
       <Stack gap="xl" flex={1} justify="center">
+        <Banner
+          variant="error"
+          title={t('hiit.clock.notSaved')}
+          message={t('hiit.clock.notSavedMessage')}
+        />
         <Stat
           value={t('hiit.roundCount', { count: roundCount })}
           caption={t('hiit.clock.completed')}
           size="large"
           align="center"
           onInverse
-        />
-        <Banner
-          variant="error"
-          title={t('hiit.clock.notSaved')}
-          message={t('hiit.clock.notSavedMessage')}
         />
       </Stack>
       <ButtonRow
