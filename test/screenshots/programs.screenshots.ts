@@ -13,7 +13,7 @@ test('choosing a program', async ({ page }) => {
   await captureScreen(page, 'programs', 'list', { narrow: true });
   await pressButton(page, /Full body/);
   await captureScreen(page, 'program-detail', 'caution', { narrow: true });
-  await page.getByText('How to progress').scrollIntoViewIfNeeded();
+  await page.getByText('About this program').scrollIntoViewIfNeeded();
   await captureScreen(page, 'program-detail', 'weekly-sets');
 });
 
@@ -23,7 +23,7 @@ test('an active program', async ({ page }) => {
   await pressButton(page, 'Program options');
   await captureScreen(page, 'train', 'program-options');
   await pressButton(page, 'Cancel');
-  await pressButton(page, /Week 3 of 8/);
+  await pressButton(page, /Week\s3\sof\s8/);
   await captureScreen(page, 'program-detail', 'active');
 });
 

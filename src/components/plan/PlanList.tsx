@@ -1,3 +1,4 @@
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,9 +11,9 @@ import type { Equipment } from '@/domain/exercise';
 import { isLinkedToNext, type PlanItem } from '@/domain/planEditing';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
 import { Stack } from '@/ui/layout/Stack';
 import { ActionSheet } from '@/ui/overlays/ActionSheet';
-import { Text } from '@/ui/Text';
 import { layout, spacing } from '@/ui/theme/tokens';
 import { PlanCautionBanner } from './PlanCautionBanner';
 import { DRAG_DELAY_MS, PlanRow, type PlanOverlay } from './PlanRow';
@@ -45,6 +46,11 @@ export function PlanList({ items, onChange, header, equipment }: PlanListProps):
   const selectedExercise = selectedItem && getExercise(selectedItem.exerciseId);
   const nextItem = items[selectedIndex + 1];
   const closeOverlay = () => setOverlay(undefined);
+  const addAction = {
+    label: t('train.plan.addExercise'),
+    icon: Plus,
+    onPress: () => setOverlay('add'),
+  };
 
   function openOverlay(kind: PlanOverlay, item: PlanItem) {
     setSelectedIndex(items.indexOf(item));
@@ -64,7 +70,7 @@ export function PlanList({ items, onChange, header, equipment }: PlanListProps):
           <PlanRow
             item={item}
             exercise={getExercise(item.exerciseId)}
-            isLinkedToNext={isLinkedToNext(items, index)}
+            isLinkedToPrevious={isLinkedToNext(items, index - 1)}
             moveActions={actions.listMoveActions(index)}
             onOpen={kind => openOverlay(kind, item)}
             onRemove={() => actions.removeItem(item)}
@@ -77,19 +83,17 @@ export function PlanList({ items, onChange, header, equipment }: PlanListProps):
           </Stack>
         }
         ListEmptyComponent={
-          <Text color="textSecondary" align="center" style={styles.empty}>
-            {t('train.plan.empty')}
-          </Text>
+          <EmptyState
+            icon={Dumbbell}
+            title={t('train.plan.emptyTitle')}
+            message={t('train.plan.emptyMessage')}
+            action={addAction}
+          />
         }
         ListFooterComponent={
-          <Button
-            label={t('train.plan.addExercise')}
-            icon={Plus}
-            variant="inset"
-            size="medium"
-            onPress={() => setOverlay('add')}
-            style={styles.addButton}
-          />
+          items.length > 0 ? (
+            <Button {...addAction} variant="inset" size="medium" style={styles.addButton} />
+          ) : null
         }
       />
       <ExercisePickerModal
@@ -136,7 +140,6 @@ const styles = StyleSheet.create({
     paddingBottom: layout.cardGap,
     paddingHorizontal: layout.screenPadding,
   },
-  empty: { paddingVertical: spacing.xxl, paddingHorizontal: layout.screenPadding },
   addButton: {
     marginTop: spacing.xs,
     marginBottom: spacing.lg,

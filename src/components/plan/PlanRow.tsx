@@ -1,5 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Link from 'lucide-react-native/icons/link';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,13 +22,14 @@ import { Row } from '@/ui/layout/Row';
 import type { SheetAction } from '@/ui/overlays/ActionSheet';
 import { Text } from '@/ui/Text';
 import { createThemedStyles } from '@/ui/theme/createThemedStyles';
-import { layout, size, spacing } from '@/ui/theme/tokens';
+import { layout, radius, size, spacing } from '@/ui/theme/tokens';
 import { Touchable } from '@/ui/Touchable';
 
 export const DRAG_DELAY_MS = 200;
 /** Below this window width, in points of unscaled text, the name needs the thumbnail's space. */
 const THUMBNAIL_MIN_WINDOW_WIDTH = 350;
 const HANDLE_WIDTH = 32;
+const LINK_SIZE = 22;
 const HANDLE_HIT_SLOP = { left: size.minTouchTarget - HANDLE_WIDTH };
 
 export type PlanOverlay = 'targets' | 'move' | 'swap';
@@ -35,7 +37,7 @@ export type PlanOverlay = 'targets' | 'move' | 'swap';
 type PlanRowProps = {
   item: PlanItem;
   exercise: Exercise;
-  isLinkedToNext: boolean;
+  isLinkedToPrevious: boolean;
   moveActions: readonly SheetAction[];
   onOpen: (overlay: PlanOverlay) => void;
   onRemove: () => void;
@@ -44,7 +46,7 @@ type PlanRowProps = {
 export function PlanRow({
   item,
   exercise,
-  isLinkedToNext,
+  isLinkedToPrevious,
   moveActions,
   onOpen,
   onRemove,
@@ -109,11 +111,9 @@ export function PlanRow({
               {supersetLabel ?? t(`terms.exerciseType.${exercise.type}`)}
             </Text>
             <Text variant="bodyStrong">{name}</Text>
-            <Text variant="caption" color="textSecondary">
-              {target}
-            </Text>
+            <Text variant="caption">{target}</Text>
             {reason ? (
-              <Text variant="caption" color="accentText">
+              <Text variant="caption" color="textSecondary">
                 {reason}
               </Text>
             ) : null}
@@ -133,7 +133,11 @@ export function PlanRow({
           />
         </Row>
       </Card>
-      {isLinkedToNext && <View style={styles.link} />}
+      {isLinkedToPrevious && (
+        <View style={styles.link}>
+          <Icon icon={Link} color="textOnAccent" size={12} />
+        </View>
+      )}
     </View>
   );
 }
@@ -149,12 +153,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   thumbnail: { marginRight: spacing.md },
   text: { flex: 1, alignItems: 'flex-start', gap: spacing.xxs, paddingVertical: spacing.sm },
+  // Straddles the gap above the card. Later cells draw over earlier ones, so it belongs to the lower.
   link: {
     position: 'absolute',
-    bottom: 0,
-    left: layout.screenPadding + HANDLE_WIDTH + (size.thumbnail - spacing.sm) / 2,
-    width: spacing.sm,
-    height: layout.listGap,
+    top: -(LINK_SIZE + layout.listGap) / 2,
+    left: layout.screenPadding + (HANDLE_WIDTH - LINK_SIZE) / 2 + spacing.sm,
+    width: LINK_SIZE,
+    height: LINK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
     backgroundColor: colors.accent,
   },
 }));

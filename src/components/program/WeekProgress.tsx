@@ -13,6 +13,9 @@ import { Text } from '@/ui/Text';
 
 type WeekProgressProps = { run: ProgramRun; week: ProgramWeek };
 
+/** With more days, a segment is too narrow for a name and shows the day's number. */
+const MAX_NAMED_DAY_COUNT = 4;
+
 const DAY_STYLES = {
   done: { barColor: 'accentOnInverse', textColor: 'textInverseSecondary', icon: Check },
   skipped: {
@@ -35,10 +38,10 @@ export function WeekProgress({ run, week }: WeekProgressProps): ReactElement {
         return (
           <Stack key={index} gap="xs" flex={1}>
             <ProgressBar progress={1} color={barColor} height={4} />
-            <Row gap="xxs" wrap>
+            <Row gap="xxs">
               {icon && <Icon icon={icon} color={textColor} size={11} />}
-              <Text variant="label" color={textColor} numberOfLines={2} style={styles.name}>
-                {day.name}
+              <Text variant="label" color={textColor} numberOfLines={1} style={styles.name}>
+                {week.days.length > MAX_NAMED_DAY_COUNT ? index + 1 : day.name}
               </Text>
             </Row>
           </Stack>

@@ -69,7 +69,8 @@ export const train = {
   },
   plan: {
     addExercise: 'Add exercise',
-    empty: 'No exercises yet. Add the first one below.',
+    emptyTitle: 'No exercises yet',
+    emptyMessage: 'Pick several at once, then set their sets, reps and order.',
     superset: 'Superset',
     editTargets: 'Edit {{name}}, {{details}}',
     about: 'About {{name}}',

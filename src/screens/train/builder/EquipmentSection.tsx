@@ -22,7 +22,7 @@ export function EquipmentSection({ equipment, onChange }: EquipmentSectionProps)
         title={t('train.builder.equipment')}
         caption={t('train.builder.selectedCount', { count: equipment.length })}
       />
-      <ChipRow gap="xs">
+      <ChipRow>
         {EQUIPMENT.map(item => {
           const isSelected = equipment.includes(item);
           return (

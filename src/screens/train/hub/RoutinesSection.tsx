@@ -56,7 +56,7 @@ export function RoutinesSection(): ReactElement {
   const createRoutine = () =>
     navigation.navigate('RoutineEditor', { draft: { name: '', exercises: [] } });
   return (
-    <Stack gap="xs">
+    <Stack gap="sm">
       <SectionHeader
         title={t('train.routine.section')}
         action={{ label: t('train.routine.create'), onPress: createRoutine }}

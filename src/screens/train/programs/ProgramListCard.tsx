@@ -31,8 +31,11 @@ export function ProgramListCard({ template, onPress }: ProgramListCardProps): Re
             {joinDetails([
               t('programs.daysPerWeek', { days: template.daysPerWeek }),
               t('programs.weekCount', { weeks: template.weeks.length }),
-              t('common.minutes', { minutes: estimateDayMinutes(template, getExercise) }),
             ])}
+            {'\n'}
+            {t('programs.minutesPerWorkout', {
+              minutes: estimateDayMinutes(template, getExercise),
+            })}
           </Text>
           <Row gap="xs" wrap>
             {status === 'active' && <Badge variant="accent" label={t('programs.active')} />}

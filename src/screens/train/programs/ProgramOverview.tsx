@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { countProgramDays, estimateDayMinutes, type ProgramTemplate } from '@/domain/program';
-import { computeRunProgress, type ProgramRun } from '@/domain/programRun';
+import {
+  countProgramDays,
+  estimateDayMinutes,
+  getProgramDay,
+  type ProgramTemplate,
+} from '@/domain/program';
+import { computeRunProgress, getRunPosition, type ProgramRun } from '@/domain/programRun';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useToday } from '@/hooks/useToday';
 import { formatDate } from '@/i18n/formatDates';
@@ -62,11 +67,18 @@ export function ProgramOverview({ template, activeRun }: ProgramOverviewProps): 
             color="accentOnInverse"
             trackColor="surfaceInverseInset"
           />
-          <Text variant="captionStrong" color="accentOnInverse">
-            {activeRun.startDate > today
-              ? t('programs.startsOn', { date: formatDate(activeRun.startDate, today) })
-              : t('programs.weekOfTotal', { week: activeRun.currentWeek, total: weekCount })}
-          </Text>
+          <Row justify="space-between" wrap>
+            <Text variant="captionStrong" color="accentOnInverse">
+              {activeRun.startDate > today
+                ? t('programs.startsOn', { date: formatDate(activeRun.startDate, today) })
+                : t('programs.weekOfTotal', { week: activeRun.currentWeek, total: weekCount })}
+            </Text>
+            <Text variant="caption" color="textInverseSecondary">
+              {t('programs.nextDay', {
+                name: getProgramDay(template, getRunPosition(activeRun)).name,
+              })}
+            </Text>
+          </Row>
         </Stack>
       )}
     </Card>

@@ -41,7 +41,7 @@ function NoSessionState({ context }: NoSessionStateProps): ReactElement {
         icon={CircleCheck}
         title={t('train.closeWeek.completeTitle')}
         message={t('train.closeWeek.completeMessage')}
-        secondaryAction={builderAction}
+        action={builderAction}
       />
     );
   }
@@ -54,7 +54,7 @@ function NoSessionState({ context }: NoSessionStateProps): ReactElement {
           muscles: formatMuscleNames(muscleIds),
           readiness: HIGH_READINESS_THRESHOLD,
         })}
-        secondaryAction={builderAction}
+        action={builderAction}
       />
     );
   }
