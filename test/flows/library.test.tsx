@@ -231,6 +231,20 @@ describe('pickers', () => {
     expect(listActiveExerciseIds(services)).toEqual(['barbell-bench-press', 'pull-up', SQUAT]);
   });
 
+  it('deselects an exercise that the current search hides', async () => {
+    const services = await resumeBenchWorkout(() => {});
+    await pressButton('Add exercise');
+    for (const name of ['Pull-up', 'Back squat']) {
+      await searchExercises(name);
+      await user.press(listExerciseRows()[0]);
+    }
+
+    await pressButton('Deselect Pull-up');
+    await pressButton('Add 1 exercise');
+
+    expect(listActiveExerciseIds(services)).toEqual(['barbell-bench-press', SQUAT]);
+  });
+
   it('offers alternatives for the equipment of the last generated session', async () => {
     const services = await resumeBenchWorkout(({ stores }) =>
       stores.builderInputs.updateValue(inputs => ({ ...inputs, equipment: ['band'] })),

@@ -253,3 +253,13 @@ describe('analytics', () => {
     expect(listSentEvents(services)).toEqual([]);
   });
 });
+
+it('shows the full licence of the typeface', async () => {
+  await openMe();
+  await pressButton('Privacy and licences');
+  await pressButton(/^Licence texts/);
+
+  await pressButton(/^@expo-google-fonts\/inter/);
+
+  expect(screen.getByText(/SIL OPEN FONT LICENSE Version 1.1/)).toBeOnTheScreen();
+});
