@@ -14,7 +14,6 @@ import type { BuilderContext } from '@/domain/session-builder/session';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useToday } from '@/hooks/useToday';
-import type { ScreenProps } from '@/navigation/routes';
 import { useBuilderContext } from '@/screens/train/useBuilderContext';
 import { EmptyState } from '@/ui/EmptyState';
 import { SessionEditor } from './SessionEditor';
@@ -71,9 +70,7 @@ function NoSessionState({ context }: NoSessionStateProps): ReactElement {
 }
 
 /** "Close my week", with the time and equipment of the last generated session. */
-export function VolumeGapSessionScreen({
-  navigation,
-}: ScreenProps<'VolumeGapSession'>): ReactElement {
+export function VolumeGapSessionScreen(): ReactElement {
   const { t } = useTranslation();
   const context = useBuilderContext();
   const request = createVolumeGapRequest(useStoreValue('builderInputs'), context, useToday());
