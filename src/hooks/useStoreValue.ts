@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { Stores } from '@/stores/stores';
 import type { ValueStore } from '@/stores/valueStore';
@@ -25,11 +25,25 @@ export function useStoreValue<Name extends keyof Stores>(name: Name): StoreValue
   return useStoreSelector(name, value => value);
 }
 
-const ignoreChanges = () => () => undefined;
-
-/** Ignores changes while the screen is covered, so that logging a set renders no hidden screen. */
+/**
+ * Ignores changes while the screen is covered, so that logging a set renders no hidden screen. On
+ * focus it renders again only if the value has changed.
+ */
 export function useFocusedStoreValue<Name extends keyof Stores>(name: Name): StoreValues[Name] {
   const { state } = useValueStore(name);
-  const subscribe = useIsFocused() ? state.subscribe : ignoreChanges;
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (checkValue: () => void) => {
+      const unsubscribeFromFocus = navigation.addListener('focus', checkValue);
+      const unsubscribeFromStore = state.subscribe(() => {
+        if (navigation.isFocused()) checkValue();
+      });
+      return () => {
+        unsubscribeFromFocus();
+        unsubscribeFromStore();
+      };
+    },
+    [navigation, state],
+  );
   return useSyncExternalStore(subscribe, () => state.getState().value);
 }
