@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { readLogDay, readLogPages, type LogEntry, type LogSection } from '@/application/workoutLog';
 import type { LocalDate } from '@/domain/calendar';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFocusedStoreValue, useStoreValue } from '@/hooks/useStoreValue';
 import { layout, spacing } from '@/ui/theme/tokens';
 import { LogSectionHeader } from './LogSectionHeader';
@@ -33,6 +34,7 @@ export function LogList({
   emptyState,
   footer,
 }: LogListProps): ReactElement {
+  const navigation = useAppNavigation();
   const history = useFocusedStoreValue('history');
   const { getExercise } = useStoreValue('catalog');
   const [pageCount, setPageCount] = useState(1);
@@ -47,6 +49,13 @@ export function LogList({
     };
   }, [history, getExercise, selectedDate, pageCount, lastDate]);
 
+  function loadNextPage(): void {
+    // The rows of a hidden screen can measure 0, and then the list is always at its end.
+    if (hasNextPage && navigation.isFocused()) {
+      setPageCount(pageCount + 1);
+    }
+  }
+
   if (items.length === 0) {
     return emptyState;
   }
@@ -59,7 +68,7 @@ export function LogList({
       getItemType={getItemType}
       // The default keeps the first visible row in place, which hides a workout added above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={hasNextPage ? () => setPageCount(pageCount + 1) : undefined}
+      onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ListFooterComponent={footer}
       contentContainerStyle={styles.content}
