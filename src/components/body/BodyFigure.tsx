@@ -5,13 +5,18 @@ import Svg, { Path } from 'react-native-svg';
 import { MUSCLES } from '@/content/muscles';
 import type { BodySide, MuscleId } from '@/domain/muscle';
 import { useTheme } from '@/ui/theme/useTheme';
-import { BODY_VIEW_BOX } from './bodyGeometry';
+import {
+  BODY_BOUNDS,
+  BODY_VIEW_BOX,
+  MUSCLE_GEOMETRY,
+  NON_MUSCLE_PARTS,
+  type VerticalExtent,
+} from './bodyGeometry';
 import type { MuscleColors } from './muscleColors';
 import { SILHOUETTE_PATHS } from './silhouettePaths';
 
 /** The height of the library's Body at scale 1. */
 const LIBRARY_BODY_HEIGHT = 400;
-const NON_MUSCLE_SLUGS: Slug[] = ['head', 'hair', 'hands', 'knees', 'ankles', 'feet'];
 
 const VARIANTS = {
   /** A filled, outlined silhouette, for the page background. */
@@ -27,6 +32,8 @@ export type BodyFigureProps = {
   height: number;
   muscleColors: MuscleColors;
   variant?: keyof typeof VARIANTS;
+  /** Parts outside it are not drawn, because each of their paths is a native view. */
+  visibleExtent?: VerticalExtent;
   onMusclePress?: (muscleId: MuscleId) => void;
 };
 
@@ -36,6 +43,7 @@ export function BodyFigure({
   height,
   muscleColors,
   variant = 'outlined',
+  visibleExtent = BODY_BOUNDS,
   onMusclePress,
 }: BodyFigureProps): ReactElement {
   const { colors } = useTheme();
@@ -44,13 +52,21 @@ export function BodyFigure({
   const width = BODY_VIEW_BOX.width * scale;
   const muscles = Object.values(MUSCLES).filter(muscle => muscle.views.includes(side));
   // Every part is listed, because the library's built-in colour overrides its defaultFill.
-  const parts: ExtendedBodyPart[] = [
-    ...NON_MUSCLE_SLUGS.map(slug => ({ slug, color: colors[appearance.nonMuscle] })),
+  const parts = [
+    ...NON_MUSCLE_PARTS.map(part => ({
+      slug: part.slug,
+      color: colors[appearance.nonMuscle],
+      extent: part,
+    })),
     ...muscles.map(muscle => ({
       slug: muscle.regionPath as Slug,
       color: colors[muscleColors[muscle.id] ?? appearance.inactive],
+      extent: MUSCLE_GEOMETRY[side][muscle.id] ?? BODY_BOUNDS,
     })),
   ];
+  const hiddenParts = parts.filter(
+    ({ extent }) => extent.bottom < visibleExtent.top || extent.top > visibleExtent.bottom,
+  );
 
   function handlePartPress({ slug }: ExtendedBodyPart) {
     const muscle = muscles.find(({ regionPath }) => regionPath === slug);
@@ -83,6 +99,7 @@ export function BodyFigure({
           side={side}
           scale={height / LIBRARY_BODY_HEIGHT}
           data={parts}
+          hiddenParts={hiddenParts.map(part => part.slug)}
           border="none"
           onBodyPartPress={handlePartPress}
         />

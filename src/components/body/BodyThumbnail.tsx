@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MuscleId } from '@/domain/muscle';
 import { radius, size as sizes, type ColorToken } from '@/ui/theme/tokens';
@@ -28,6 +28,8 @@ function CroppedBody({
   backgroundColor = onInverse ? 'surfaceInverseInset' : 'surfaceSubtle',
 }: BodyThumbnailProps): ReactElement {
   const { colors } = useTheme();
+  // The figure has dozens of paths, so its screen appears first and the figure just after.
+  const isFigureShown = useDeferredValue(true, false);
   const crop = computeThumbnailCrop(primaryMuscles);
   const scale = size / crop.size;
   const muscleColors = getMuscleRoleColors(primaryMuscles, secondaryMuscles, onInverse);
@@ -51,12 +53,15 @@ function CroppedBody({
           { top: -crop.top * scale, left: (size - BODY_VIEW_BOX.width * scale) / 2 },
         ]}
       >
-        <BodyFigure
-          side={crop.side}
-          height={BODY_VIEW_BOX.height * scale}
-          muscleColors={muscleColors}
-          variant={onInverse ? 'onInverse' : 'plain'}
-        />
+        {isFigureShown && (
+          <BodyFigure
+            side={crop.side}
+            height={BODY_VIEW_BOX.height * scale}
+            muscleColors={muscleColors}
+            variant={onInverse ? 'onInverse' : 'plain'}
+            visibleExtent={{ top: crop.top, bottom: crop.top + crop.size }}
+          />
+        )}
       </View>
     </View>
   );

@@ -6,11 +6,22 @@ export const BODY_VIEW_BOX = { width: 724, height: 1448 } as const;
 /** The extent of the drawn body, which leaves a margin inside the view box. */
 export const BODY_BOUNDS = { left: 49, top: 96, right: 675, bottom: 1342 } as const;
 
-export type MuscleGeometry = {
+/** In view box units. */
+export type VerticalExtent = { top: number; bottom: number };
+
+/** The library's other parts, with the extent of both sides together. */
+export const NON_MUSCLE_PARTS = [
+  { slug: 'head', top: 96, bottom: 260 },
+  { slug: 'hair', top: 96, bottom: 230 },
+  { slug: 'hands', top: 680, bottom: 830 },
+  { slug: 'knees', top: 930, bottom: 1080 },
+  { slug: 'ankles', top: 1190, bottom: 1342 },
+  { slug: 'feet', top: 1260, bottom: 1360 },
+] as const;
+
+export type MuscleGeometry = VerticalExtent & {
   /** The bounds of the left and right muscle together, which are symmetric about the midline. */
   left: number;
-  top: number;
-  bottom: number;
   /** A point in the muscle on the viewer's left. Its mirror is at `BODY_VIEW_BOX.width - x`. */
   anchor: { x: number; y: number };
 };
