@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { addDemoHistory } from '@dev/scenarios/demoHistory';
 import { addDamagedRecord, markAsNewerFormat } from '@dev/scenarios/storageFaults';
 import { pressButton, renderApp, restartApp } from '@test/support/renderApp';
 
@@ -24,4 +25,14 @@ it('reports a damaged record until the user acknowledges it', async () => {
   await restartApp(services);
 
   expect(screen.queryByText('Some data couldn’t be read')).toBeNull();
+});
+
+it('evaluates no 3D, chart or CSV library, and only the default date locale', async () => {
+  await renderApp(addDemoHistory);
+
+  const libraryNames = Object.keys(require.cache).flatMap(
+    file =>
+      /node_modules\/(three|victory|papaparse|date-fns\/locale\/[a-z][\w-]*)/.exec(file)?.[1] ?? [],
+  );
+  expect([...new Set(libraryNames)]).toEqual(['date-fns/locale/en-US']);
 });
