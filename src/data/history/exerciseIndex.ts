@@ -13,11 +13,8 @@ import {
   type WorkoutReference,
 } from '@/domain/workout';
 import { applyChangeToEntries, partitionChange, type HistoryChange } from './historyChange';
-import {
-  getExerciseSummaryRecord,
-  getPerformancesRecord,
-  loggedExerciseIdsRecord,
-} from './historyRecords';
+import { getExerciseSummaryRecord, loggedExerciseIdsRecord } from './historyRecords';
+import { readPerformances, writePerformances } from './performanceRows';
 import { updateRecordIndex } from './recordIndex';
 
 function createPerformance(workout: FinishedWorkout, exercise: Exercise): Performance {
@@ -50,7 +47,7 @@ function updateExerciseEntries(
 ): boolean {
   const summaryRecord = getExerciseSummaryRecord(exercise.id);
   const summary = database.read(summaryRecord);
-  const readYear = (year: string) => readList(database, getPerformancesRecord(exercise.id, year));
+  const readYear = (year: string) => readPerformances(database, exercise.id, year);
 
   const yearChanges = partitionChange(change, workout => [getYearKey(workout.localDate)]);
   const years = (summary?.years ?? []).filter(year => !yearChanges.has(year));
@@ -58,7 +55,7 @@ function updateExerciseEntries(
     const performances = applyChangeToEntries(readYear(year), yearChange, workout =>
       createPerformance(workout, exercise),
     );
-    writeList(database, getPerformancesRecord(exercise.id, year), performances);
+    writePerformances(database, exercise.id, year, performances);
     if (performances.length > 0) {
       years.push(year);
     }

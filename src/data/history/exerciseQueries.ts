@@ -12,12 +12,12 @@ import {
 } from '@/domain/workout';
 import {
   getExerciseSummaryRecord,
-  getPerformancesRecord,
   getRecordMarkersRecord,
   getWorkoutRecord,
   loggedExerciseIdsRecord,
   type ExerciseSummary,
 } from './historyRecords';
+import { readPerformances } from './performanceRows';
 import { resolveRecord } from './recordIndex';
 
 export type ExerciseQueries = {
@@ -54,7 +54,7 @@ export function createExerciseQueries(
     database.read(getExerciseSummaryRecord(exerciseId));
   const listYears = (exerciseId: string) => findExerciseSummary(exerciseId)?.years ?? [];
   const readYear = (exerciseId: string, year: string) =>
-    readList(database, getPerformancesRecord(exerciseId, year));
+    readPerformances(database, exerciseId, year);
   const readMarkers = (workoutId: string) => readList(database, getRecordMarkersRecord(workoutId));
 
   function listLatestPerformances(

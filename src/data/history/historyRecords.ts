@@ -4,12 +4,7 @@ import { finishedWorkoutSchema } from '@/data/schemas/workoutSchemas';
 import { INDEX_KEY_PREFIX, WORKOUT_KEY_PREFIX } from '@/data/storageKeys';
 import type { StoredRecord } from '@/data/storedRecord';
 import type { LocalDate, Timestamp } from '@/domain/calendar';
-import {
-  RECORD_KINDS,
-  type Performance,
-  type PersonalRecord,
-  type RecordEvent,
-} from '@/domain/records';
+import { RECORD_KINDS, type PersonalRecord, type RecordEvent } from '@/domain/records';
 import type { FinishedWorkout, WorkoutReference } from '@/domain/workout';
 
 export type MonthSummary = { month: string; workoutCount: number; latestEndedAt: Timestamp };
@@ -27,6 +22,20 @@ export type ExerciseSummary = {
 /** A record that a workout set when it was performed. The workout itself holds the value. */
 export type RecordMarker = Pick<PersonalRecord, 'exerciseId' | 'kind' | 'previousValue'>;
 
+/** A stored `Performance`. An all-time chart parses thousands, and field names double that time. */
+export type PerformanceRow = [
+  workoutId: string,
+  localDate: LocalDate,
+  startedAt: Timestamp,
+  hardSetCount: number,
+  volumeKg: number,
+  assistanceKg: number | null,
+  e1rm: number | null,
+  maxWeight: number | null,
+  maxReps: number | null,
+  maxDuration: number | null,
+];
+
 // Index values derive from validated workouts, so their schemas check no ranges. They check
 // dates, because formatting a damaged one throws.
 const referenceShape = { workoutId: z.string(), localDate: localDateSchema, startedAt: z.number() };
@@ -42,19 +51,20 @@ const recordEventsSchema = z.array(
   }),
 );
 const recordMarkersSchema = z.array(z.object({ ...recordShape, exerciseId: z.string() }));
-const performancesSchema = z.array(
-  z.object({
-    ...referenceShape,
-    hardSetCount: z.number(),
-    volumeKg: z.number(),
-    assistanceKg: z.number().optional(),
-    bestValues: z.object({
-      e1rm: z.number().optional(),
-      maxWeight: z.number().optional(),
-      maxReps: z.number().optional(),
-      maxDuration: z.number().optional(),
-    }),
-  }),
+const nullableNumberSchema = z.number().nullable();
+const performanceRowsSchema = z.array(
+  z.tuple([
+    z.string(),
+    localDateSchema,
+    z.number(),
+    z.number(),
+    z.number(),
+    nullableNumberSchema,
+    nullableNumberSchema,
+    nullableNumberSchema,
+    nullableNumberSchema,
+    nullableNumberSchema,
+  ]),
 );
 const exerciseSummarySchema = z.object({
   years: z.array(z.string()),
@@ -109,10 +119,10 @@ export function getExerciseSummaryRecord(exerciseId: string): StoredRecord<Exerc
 export function getPerformancesRecord(
   exerciseId: string,
   year: string,
-): StoredRecord<readonly Performance[]> {
+): StoredRecord<readonly PerformanceRow[]> {
   return {
     key: `${INDEX_KEY_PREFIX}performances/${exerciseId}/${year}`,
-    schema: performancesSchema,
+    schema: performanceRowsSchema,
   };
 }
 
