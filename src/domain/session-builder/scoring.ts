@@ -13,6 +13,8 @@ const REGION_LEAD_FACTOR = 0.55;
 /** A small muscle has few patterns, so two of a kind are usual. */
 const REPEATED_PATTERN_POINTS = { large: -22, small: -10 } as const;
 const OTHER_MUSCLE_POINTS = 4;
+/** Exceeds the noise, so that a bodyweight session reaches the biceps through a chin-up. */
+const UNTARGETABLE_MUSCLE_POINTS = 12;
 const MISSING_COMPOUND_POINTS = -25;
 const REDUNDANT_COMPOUND_POINTS = -14;
 const TWO_COMPOUND_MUSCLES: readonly MuscleId[] = ['chest', 'lats', 'quads', 'glutes'];
@@ -58,31 +60,52 @@ function computeTypePoints({ exercise, targetMuscleId }: Candidate, coverage: Co
   return isRedundant ? REDUNDANT_COMPOUND_POINTS : 0;
 }
 
-function scoreCandidate(candidate: Candidate, coverage: Coverage, goal: SessionGoal): number {
-  const { targetMuscleId, primaryMuscleIds, baseScore } = candidate;
-  const coversOtherMuscle = primaryMuscleIds.some(
+/** Rewards an exercise that also trains a muscle of the goal that has no exercise yet. */
+function computeOtherMusclePoints(
+  { targetMuscleId, primaryMuscleIds }: Candidate,
+  coverage: Coverage,
+  goal: SessionGoal,
+  targetableMuscleIds: ReadonlySet<MuscleId>,
+): number {
+  const uncoveredMuscleIds = primaryMuscleIds.filter(
     muscleId =>
       muscleId !== targetMuscleId &&
       goal.muscleWeights[muscleId] > 0 &&
       coverage.exerciseCounts[muscleId] === 0,
   );
+  if (uncoveredMuscleIds.some(muscleId => !targetableMuscleIds.has(muscleId))) {
+    return UNTARGETABLE_MUSCLE_POINTS;
+  }
+  return uncoveredMuscleIds.length > 0 ? OTHER_MUSCLE_POINTS : 0;
+}
+
+function scoreCandidate(candidate: Candidate, coverage: Coverage): number {
+  const { targetMuscleId, baseScore } = candidate;
   const patternPoints = REPEATED_PATTERN_POINTS[getMuscleSize(targetMuscleId)];
   return (
     baseScore +
     computeTypePoints(candidate, coverage) +
-    (coversOtherMuscle ? OTHER_MUSCLE_POINTS : 0) +
     (repeatsPattern(candidate, coverage) ? patternPoints : 0)
   );
 }
 
-/** Returns the best exercise for the muscle that needs one most. */
+/**
+ * Returns the best exercise for the muscle that needs one most. `targetableMuscleIds` are the
+ * target muscles of all allowed exercises, including those absent from `candidates`.
+ */
 export function findBestCandidate(
   candidates: readonly Candidate[],
   coverage: Coverage,
   goal: SessionGoal,
+  targetableMuscleIds: ReadonlySet<MuscleId>,
 ): Candidate | undefined {
   const candidatesByMuscle = groupBy(candidates, candidate => candidate.targetMuscleId);
   const muscleId = findNextMuscle([...candidatesByMuscle.keys()], coverage, goal);
   const muscleCandidates = (muscleId && candidatesByMuscle.get(muscleId)) ?? [];
-  return findMaxBy(muscleCandidates, candidate => scoreCandidate(candidate, coverage, goal));
+  return findMaxBy(
+    muscleCandidates,
+    candidate =>
+      scoreCandidate(candidate, coverage) +
+      computeOtherMusclePoints(candidate, coverage, goal, targetableMuscleIds),
+  );
 }

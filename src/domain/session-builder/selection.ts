@@ -59,6 +59,7 @@ function selectNextExercise(
     needsFallback ? fittingCandidates : regularCandidates,
     coverage,
     goal,
+    new Set(candidates.map(({ targetMuscleId }) => targetMuscleId)),
   );
   return (
     candidate && {

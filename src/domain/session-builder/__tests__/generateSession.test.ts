@@ -32,6 +32,21 @@ describe.each(['bodyweight', 'dumbbell', 'band'])('45 minutes with only %s', equ
   });
 });
 
+it('trains the biceps in a bodyweight pull session for every seed in [0, 50)', () => {
+  const request = createSessionRequestFixture({
+    focus: 'pull',
+    equipment: ['bodyweight'],
+    minutes: 45,
+  });
+  const seeds = Array.from({ length: 50 }, (_, seed) => seed);
+
+  const seedsWithoutBiceps = seeds.filter(
+    seed => !listMuscles(generateSession({ ...request, seed })).includes('biceps'),
+  );
+
+  expect(seedsWithoutBiceps).toEqual([]);
+});
+
 describe('selection', () => {
   it('gives 20 minutes of upper body to one press and one pull', () => {
     const session = buildSession({ focus: 'upper', minutes: 20 });
