@@ -56,7 +56,7 @@ describe('catalog coverage', () => {
   });
 
   it.each(['bodyweight', 'dumbbell', 'band'])(
-    'trains the push, pull and leg muscles with %s alone',
+    'trains the push, pull, leg and ab muscles with %s alone',
     equipment => {
       const trainedMuscleIds = BUNDLED_EXERCISES.filter(
         exercise =>
@@ -69,6 +69,7 @@ describe('catalog coverage', () => {
           ...['chest', 'shoulders', 'triceps'],
           ...['lats', 'traps', 'rear-delts', 'biceps'],
           ...['quads', 'hamstrings', 'glutes', 'calves'],
+          'abs',
         ]),
       );
     },

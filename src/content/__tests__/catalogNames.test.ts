@@ -41,11 +41,14 @@ describe('bundled names and aliases', () => {
     ['Hip Abductor (Machine)', 'machine-hip-abduction'],
     ['High to Low Cable Fly', 'cable-crossover'],
     ['Low to High Cable Fly', 'cable-low-to-high-fly'],
+    ['Internal rotation', 'cable-internal-rotation'],
+    ['Crunch (Weighted)', 'crunch'],
+    ['Weighted Crunch (Dumbbell)', 'dumbbell-crunch'],
   ])('match "%s" to %s', (name, expectedId) => {
     expect(matchName(name)?.id).toBe(expectedId);
   });
 
-  it.each(['Rowing (Machine)', 'Internal rotation', 'Weighted Sled Pull', 'Treadmill'])(
+  it.each(['Rowing (Machine)', 'Weighted Sled Pull', 'Treadmill'])(
     'do not match "%s", a movement outside the catalog',
     name => {
       expect(matchName(name)).toBeUndefined();

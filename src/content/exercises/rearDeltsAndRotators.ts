@@ -249,4 +249,31 @@ export const REAR_DELTS_AND_ROTATORS: ExerciseDefinition[] = [
     cues: ['Keep your wrist straight', 'Stop where your shoulder blade wants to move'],
     mistakes: ['Letting the elbow float away', 'Using a band that makes you lean'],
   },
+  {
+    id: 'cable-internal-rotation',
+    name: 'Cable internal rotation',
+    aliases: [
+      'Internal Rotation',
+      'Shoulder Internal Rotation',
+      'Cable Shoulder Internal Rotation',
+    ],
+    type: 'isolation',
+    equipment: ['cable'],
+    movementPattern: 'shoulder-rotation',
+    priority: 'niche',
+    measurement: 'weight-reps',
+    muscleScores: { 'rear-delts': 60, chest: 25, lats: 20 },
+    injuryTags: ['shoulder', 'elbow'],
+    steps: [
+      'Stand side-on to an elbow-high pulley with the handle in your near hand.',
+      'Bend that elbow to a right angle and let your forearm turn out toward the pulley.',
+      'Rotate your forearm across your stomach without moving your elbow.',
+      'Let it turn back out slowly, and change sides after the set.',
+    ],
+    cues: ['Imagine a towel pinned under your elbow', 'Go light: this is for the rotator cuff'],
+    mistakes: [
+      'Twisting the trunk away from the pulley',
+      'Letting the cable force the arm too far out',
+    ],
+  },
 ];

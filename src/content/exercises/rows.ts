@@ -406,4 +406,38 @@ export const ROWS: ExerciseDefinition[] = [
     cues: ['One line from head to back heel', 'Keep the bell from swinging'],
     mistakes: ['Hunching over the front leg', 'Opening the hips to lift higher'],
   },
+  {
+    id: 'smith-row',
+    name: 'Smith bent-over row',
+    aliases: ['Smith Machine Row'],
+    type: 'compound',
+    equipment: ['machine'],
+    movementPattern: 'horizontal-pull',
+    priority: 'common',
+    measurement: 'weight-reps',
+    muscleScores: {
+      lats: 85,
+      traps: 70,
+      'rear-delts': 50,
+      biceps: 45,
+      'lower-back': 35,
+      forearms: 30,
+      hamstrings: 15,
+    },
+    injuryTags: ['lower-back', 'shoulder', 'elbow'],
+    steps: [
+      'Set the bar at knee height and stand with it over your toes.',
+      'Hinge forward with a flat back, grip it overhand and unhook it.',
+      'Row it up the rails to your stomach.',
+      'Lower it until your arms are straight, and hook it after the last rep.',
+    ],
+    cues: [
+      'Hold your back angle and let the rails steer',
+      'Finish with your shoulder blades together',
+    ],
+    mistakes: [
+      'Standing so far back that the bar meets the chest',
+      'Rising out of the hinge as the set gets hard',
+    ],
+  },
 ];

@@ -214,4 +214,23 @@ export const SHOULDER_RAISES: ExerciseDefinition[] = [
     cues: ['Keep the circle tight', 'Your head stays still'],
     mistakes: ['Dodging the bell with the head', 'Arching as it passes behind'],
   },
+  {
+    id: 'barbell-front-raise',
+    name: 'Barbell front raise',
+    aliases: ['Front Raise (EZ Bar)', 'Standing Barbell Front Raise'],
+    type: 'isolation',
+    equipment: ['barbell'],
+    movementPattern: 'shoulder-raise',
+    priority: 'niche',
+    measurement: 'weight-reps',
+    muscleScores: { shoulders: 80, chest: 20, traps: 20, abs: 15 },
+    injuryTags: ['shoulder', 'lower-back'],
+    steps: [
+      'Hold a light bar against your thighs, overhand and at shoulder width.',
+      'With your elbows slightly bent, raise it in an arc to shoulder height.',
+      'Pause, then take two seconds to bring it back to your thighs.',
+    ],
+    cues: ['Brace before the bar leaves your legs', 'Keep the bar level from end to end'],
+    mistakes: ['Thrusting the hips to start the bar', 'Bending the elbows into an upright row'],
+  },
 ];
