@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { getMuscleRegion } from '@test/support/bodyMap';
-import { openTab, renderApp, user } from '@test/support/renderApp';
+import { openTab, renderApp, selectOption } from '@test/support/renderApp';
 import { MUSCLES } from '@/content/muscles';
 import { lightColors } from '@/ui/theme/tokens';
 
@@ -18,7 +18,7 @@ it.each([
 ])('shows every muscle of the %s view green', async (viewName, side, muscleCount) => {
   await renderApp();
 
-  await user.press(screen.getByRole('radio', { name: viewName }));
+  await selectOption(viewName);
 
   expect(screen.getAllByRole('button', { name: /readiness 100, Ready$/ })).toHaveLength(
     muscleCount,

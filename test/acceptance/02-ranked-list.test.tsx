@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { getMuscleRegion } from '@test/support/bodyMap';
-import { advanceTime, pressButton, renderApp, user } from '@test/support/renderApp';
+import { advanceTime, pressButton, renderApp, selectOption } from '@test/support/renderApp';
 
 /** FlashList recycles its cells, so the order on screen is not the order in the tree. */
 function getRowTop(element) {
@@ -11,7 +11,7 @@ function getRowTop(element) {
 async function openChestIsolationRows() {
   await renderApp();
   fireEvent.press(getMuscleRegion('front', 'chest'));
-  await user.press(await screen.findByRole('radio', { name: 'Isolation' }));
+  await selectOption('Isolation');
   await advanceTime(100);
   return screen
     .getAllByTestId('ranked-exercise')
@@ -36,7 +36,7 @@ it('lists them by descending score', async () => {
 it('offers every exercise again when a filter matches none', async () => {
   await renderApp();
   await pressButton(/^Neck,/);
-  await user.press(await screen.findByRole('radio', { name: 'Compound' }));
+  await selectOption('Compound');
   expect(screen.getByText('No compound exercises')).toBeOnTheScreen();
 
   await pressButton('Show all exercises');

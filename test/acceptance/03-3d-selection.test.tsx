@@ -1,9 +1,15 @@
+import { changeAppState } from '@test/support/deviceEvents';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { readBodyModelFile } from '@test/support/readBodyModelFile';
-import { advanceTime, openTab, pressButton, renderApp, user } from '@test/support/renderApp';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  renderApp,
+  selectOption,
+} from '@test/support/renderApp';
 import { createBodyRenderer } from '@/features/body-viewer/bodyRenderer';
 // Loads three now, because a cold transform of it can exceed a test's timeout.
 import '@/features/body-viewer/BodyViewer';
@@ -29,7 +35,7 @@ beforeEach(() => {
 
 async function open3dView(readBodyModel = readBodyModelFile) {
   await renderApp(undefined, { readBodyModel });
-  await user.press(screen.getByRole('radio', { name: '3D' }));
+  await selectOption('3D');
   fireEvent(screen.getByTestId('body-viewer'), 'layout', { nativeEvent: { layout: VIEWPORT } });
   await advanceTime(FRAME_MS);
 }
@@ -64,13 +70,6 @@ function tapFigure(point) {
 }
 
 const getDrawnOrbit = () => renderers.at(-1).renderFrame.mock.lastCall[0];
-
-function changeAppState(status) {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  act(() =>
-    calls.filter(([type]) => type === 'change').forEach(([, listener]) => listener(status)),
-  );
-}
 
 describe('selection', () => {
   it('opens the Biceps sheet after rotating the model and tapping the biceps', async () => {
@@ -177,7 +176,7 @@ describe('rendering', () => {
   it('frees the renderer on a return to 2D', async () => {
     await showModel();
 
-    await user.press(screen.getByRole('radio', { name: 'Back' }));
+    await selectOption('Back');
 
     expect(renderers[0].dispose).toHaveBeenCalledTimes(1);
   });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, openTab, pressButton, renderApp, user } from '@test/support/renderApp';
+import { enterText, openTab, pressButton, renderApp, selectOption } from '@test/support/renderApp';
 import { chooseFocus, listPlanExercises, openBuilder } from '@test/support/sessionBuilder';
 
 async function addKneeInjury() {
   await openTab('Me');
   await pressButton('Add injury');
-  await user.press(await screen.findByRole('radio', { name: 'Knee' }));
+  await selectOption('Knee');
   await pressButton('Save');
 }
 

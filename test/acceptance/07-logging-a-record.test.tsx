@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, openTab, pressButton, renderApp } from '@test/support/renderApp';
+import { enterText, pressButton, renderTab } from '@test/support/renderApp';
 import { enterWeight, pickExercise, tickSet } from '@test/support/runner';
 
 async function finishBenchWorkout() {
-  await renderApp();
-  await openTab('Train');
+  await renderTab('Train');
   await pressButton('Start an empty workout');
   await pressButton('Add exercise');
   await pickExercise('checkbox', 'Bench press');

@@ -1,7 +1,8 @@
+import { createHistoryScenario } from '@test/fixtures/history';
 import { screen } from '@testing-library/react-native';
 import { createWorkoutFixture, repeatSet } from '@test/fixtures/workouts';
 import { getMuscleRegion } from '@test/support/bodyMap';
-import { pressButton, renderApp, user } from '@test/support/renderApp';
+import { pressButton, renderApp, selectOption } from '@test/support/renderApp';
 import { lightColors } from '@/ui/theme/tokens';
 
 function renderAfterTenChestSets() {
@@ -9,7 +10,7 @@ function renderAfterTenChestSets() {
     { 'barbell-bench-press': repeatSet(10) },
     { name: 'Push A' },
   );
-  return renderApp(({ stores }) => stores.history.getValue().saveWorkouts([workout]));
+  return renderApp(createHistoryScenario(workout));
 }
 
 it('shows the chest red, with readiness below 40', async () => {
@@ -22,7 +23,7 @@ it('shows the chest red, with readiness below 40', async () => {
 it('shows a chest volume of 10, in range', async () => {
   await renderAfterTenChestSets();
 
-  await user.press(screen.getByRole('radio', { name: 'Volume' }));
+  await selectOption('Volume');
 
   expect(screen.getByRole('button', { name: 'Chest, 10 hard sets, In range' })).toBeOnTheScreen();
 });

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { NOW } from '@test/fixtures/workouts';
-import { advanceTime, pressButton, readStores, restartApp } from '@test/support/renderApp';
-import { enterWeight, getTick, openRunner, readActiveWorkout, tickSet } from '@test/support/runner';
+import {
+  advanceTime,
+  pressButton,
+  readActiveWorkout,
+  readHistory,
+  restartApp,
+} from '@test/support/renderApp';
+import { enterWeight, getTick, openRunner, tickSet } from '@test/support/runner';
 import { HOUR_MS } from '@/domain/calendar';
 
 async function logFirstSet() {
@@ -42,7 +48,7 @@ it('ends a workout left open for 35 hours at its last set', async () => {
   await pressButton('End at last set');
   await advanceTime(0);
 
-  const workout = readStores(services).history.getValue().findWorkout(id);
+  const workout = readHistory(services).findWorkout(id);
   expect(workout.endedAt).toBe(workout.exercises[0].sets[0].completedAt);
   expect(workout).toMatchObject({ startedAt: NOW, localDate: '2027-01-13' });
 });

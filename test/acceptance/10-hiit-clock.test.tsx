@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, enterText, openTab, pressButton, renderApp } from '@test/support/renderApp';
+import { advanceTime, enterText, pressButton, renderTab } from '@test/support/renderApp';
 
 async function startTwoRounds() {
-  const services = await renderApp();
-  await openTab('Train');
+  const services = await renderTab('Train');
   await pressButton('HIIT circuits');
   await pressButton(/Full body burner/);
   await enterText('Work', '20');

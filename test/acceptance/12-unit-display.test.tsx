@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createHistoryScenario } from '@test/fixtures/history';
 import { createWorkoutFixture } from '@test/fixtures/workouts';
-import { openTab, pressButton, readStores, renderApp, user } from '@test/support/renderApp';
+import {
+  openTab,
+  pressButton,
+  readHistory,
+  renderApp,
+  selectOption,
+  user,
+} from '@test/support/renderApp';
 
 const workout = createWorkoutFixture(
   { 'barbell-bench-press': [{ weightKg: 100, reps: 5 }] },
@@ -11,10 +18,10 @@ const workout = createWorkoutFixture(
 async function openWorkoutInPounds() {
   const services = await renderApp(createHistoryScenario(workout));
   await openTab('Me');
-  await user.press(screen.getByRole('radio', { name: 'lb' }));
+  await selectOption('lb');
   await openTab('Log');
   await pressButton(/^Push/);
-  return () => readStores(services).history.getValue().findWorkout(workout.id);
+  return () => readHistory(services).findWorkout(workout.id);
 }
 
 it('shows 100 kg as 220.5 lb and leaves the stored value unchanged', async () => {

@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
-
-export async function selectOption(page: Page, name: string) {
-  await page.getByRole('radio', { name, exact: true }).last().click();
-}
+import { selectOption } from './openPreview';
 
 /** Opens the 3D view. Positions are in view heights from the top of the figure's axis. */
 export async function openBodyViewer(page: Page) {

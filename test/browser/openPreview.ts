@@ -50,3 +50,7 @@ export async function pressButton(page: Page, name: string | RegExp) {
 export async function openTab(page: Page, name: string) {
   await page.getByRole('tab', { name, exact: true }).last().click();
 }
+
+export async function selectOption(page: Page, name: string) {
+  await page.getByRole('radio', { name, exact: true }).last().click();
+}

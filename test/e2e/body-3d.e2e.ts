@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
-import { openBodyViewer, selectOption } from '@test/browser/bodyViewer';
-import { openPreview } from '@test/browser/openPreview';
+import { openBodyViewer } from '@test/browser/bodyViewer';
+import { openPreview, selectOption } from '@test/browser/openPreview';
 
 /** Returns a function that reads how many WebGL draw calls the page has made. */
 async function countDrawCalls(page: Page) {

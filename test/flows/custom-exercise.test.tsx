@@ -11,7 +11,15 @@ import {
   openLibrary,
   searchExercises,
 } from '@test/support/library';
-import { enterText, pressButton, readStores, renderApp, user } from '@test/support/renderApp';
+import {
+  enterText,
+  pressButton,
+  queryButton,
+  readHistory,
+  readStores,
+  renderApp,
+  user,
+} from '@test/support/renderApp';
 import { computeTrainingState, readTrainingSources } from '@/application/trainingState';
 import { startWorkout } from '@/application/workoutLifecycle';
 
@@ -142,9 +150,7 @@ describe('an imported exercise', () => {
     await pressButton('Merge');
 
     expect(screen.getByRole('heading', { name: 'Bench press' })).toBeOnTheScreen();
-    expect(readStores(services).history.getValue().listLoggedExerciseIds()).toEqual([
-      'barbell-bench-press',
-    ]);
+    expect(readHistory(services).listLoggedExerciseIds()).toEqual(['barbell-bench-press']);
   });
 });
 
@@ -187,6 +193,6 @@ describe('removing', () => {
 
     await pressButton('Options for Zeta press');
 
-    expect(screen.queryByRole('button', { name: /^Delete/ })).toBeNull();
+    expect(queryButton(/^Delete/)).toBeNull();
   });
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '@test/support/renderApp';
-import { enterWeight, openRunner, pickExercise, readActiveWorkout } from '@test/support/runner';
+import { pressButton, queryButton, readActiveWorkout } from '@test/support/renderApp';
+import { enterWeight, openRunner, pickExercise } from '@test/support/runner';
 
 const BENCH_PLAN = {
   exerciseId: 'barbell-bench-press',
@@ -51,5 +51,5 @@ it('offers only alternatives that fit the equipment of the user', async () => {
   await pressButton('Swap Bench press');
 
   expect(screen.getByRole('button', { name: /^Dumbbell bench press/ })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /^(Machine|Smith|Push-up)/ })).toBeNull();
+  expect(queryButton(/^(Machine|Smith|Push-up)/)).toBeNull();
 });

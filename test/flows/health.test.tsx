@@ -1,11 +1,12 @@
+import { changeAppState } from '@test/support/deviceEvents';
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import {
   advanceTime,
   enterText,
   openTab,
   pressButton,
   renderApp,
+  renderTab,
   restartApp,
   user,
 } from '@test/support/renderApp';
@@ -23,16 +24,8 @@ async function enableImport(sourceOverrides = {}) {
   return services;
 }
 
-async function changeAppState(status) {
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(call => call[1]);
-  await act(async () => listeners.forEach(listener => listener(status)));
-}
-
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
-
 it('is off by default', async () => {
-  await renderApp();
-  await openTab('Me');
+  await renderTab('Me');
 
   expect(getToggle()).not.toBeChecked();
 });
@@ -95,8 +88,9 @@ it('stays usable while the store hangs, and retries on the next open', async () 
   expect(screen.getByText(/Sinew will try again/)).toBeOnTheScreen();
 
   services.healthSource.isUnresponsive = false;
-  await changeAppState('background');
-  await changeAppState('active');
+  changeAppState('background');
+  changeAppState('active');
+  await advanceTime(0);
 
   expect(await screen.findByRole('button', { name: /^Bodyweight, 81 kg/ })).toBeOnTheScreen();
 });

@@ -8,8 +8,11 @@ import {
   enterText,
   openTab,
   pressButton,
+  readActiveWorkout,
+  readHistory,
   readStores,
   renderApp,
+  renderTab,
   restartApp,
   user,
 } from '@test/support/renderApp';
@@ -34,7 +37,7 @@ async function startCircuit(setUp?: Scenario) {
 }
 
 const listCircuits = services => readStores(services).hiitCircuits.getValue();
-const listWorkouts = services => readStores(services).history.getValue().listWorkoutsEndedSince(0);
+const listWorkouts = services => readHistory(services).listWorkoutsEndedSince(0);
 const expectTimer = text => expect(screen.getByRole('timer')).toHaveTextContent(text);
 
 describe('the editor', () => {
@@ -294,8 +297,7 @@ describe('logging', () => {
   });
 
   it('leaves a workout in progress open and logs the circuit separately', async () => {
-    const services = await renderApp();
-    await openTab('Train');
+    const services = await renderTab('Train');
     await pressButton('Start an empty workout');
     await pressButton('Minimise workout');
     await pressButton('HIIT circuits');
@@ -306,6 +308,6 @@ describe('logging', () => {
     await advanceTime(240_000);
 
     expect(listWorkouts(services).map(workout => workout.name)).toEqual(['Tabata']);
-    expect(readStores(services).activeWorkout.getValue().workout.source).toBe('free');
+    expect(readActiveWorkout(services).source).toBe('free');
   });
 });

@@ -1,11 +1,18 @@
+import { createHistoryScenario } from '@test/fixtures/history';
 import { openRoutine, readRoutines, renderWithRoutine } from '@test/support/routines';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createExerciseFixture, createWorkoutFixture } from '@test/fixtures/workouts';
 
-import { enterText, openTab, pressButton, readStores, renderApp } from '@test/support/renderApp';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  queryButton,
+  readActiveWorkout,
+  renderApp,
+  renderTab,
+} from '@test/support/renderApp';
 import { addPlanExercise } from '@test/support/sessionBuilder';
-
-const queryButton = name => screen.queryByRole('button', { name });
 
 describe('a double tap', () => {
   it('starts one workout and asks nothing', async () => {
@@ -22,7 +29,7 @@ describe('a double tap', () => {
 
   it('opens one exercise from a finished workout', async () => {
     const workout = createWorkoutFixture({ 'barbell-row': [{}] }, { name: 'Rows' });
-    await renderApp(({ stores }) => stores.history.getValue().saveWorkouts([workout]));
+    await renderApp(createHistoryScenario(workout));
     await openTab('Log');
     await pressButton(/Rows/);
     const row = screen.getByRole('button', { name: /^Barbell row/ });
@@ -39,8 +46,7 @@ describe('a double tap', () => {
 
 describe('an undo', () => {
   it('is withdrawn by a later save, which it would overwrite', async () => {
-    await renderApp();
-    await openTab('Me');
+    await renderTab('Me');
     await pressButton(/^Weekly volume targets/);
     await pressButton(/^All muscles/);
     await enterText('Minimum sets', '6');
@@ -102,6 +108,6 @@ describe('an exercise that is open above a draft', () => {
     await pressButton('Discard');
 
     expect(screen.getByRole('tab', { name: 'Train' })).toBeOnTheScreen();
-    expect(readStores(services).activeWorkout.getValue().workout.exercises).toHaveLength(1);
+    expect(readActiveWorkout(services).exercises).toHaveLength(1);
   });
 });

@@ -9,7 +9,14 @@ import {
   openLibrary,
   searchExercises,
 } from '@test/support/library';
-import { pressButton, readStores, renderApp, user } from '@test/support/renderApp';
+import {
+  pressButton,
+  queryButton,
+  readActiveWorkout,
+  renderApp,
+  selectOption,
+  user,
+} from '@test/support/renderApp';
 import { startWorkout } from '@/application/workoutLifecycle';
 import { HOUR_MS } from '@/domain/calendar';
 import { listExerciseIds } from '@/domain/workout';
@@ -27,8 +34,7 @@ beforeEach(() => {
 
 const SQUAT = 'barbell-back-squat';
 
-const listActiveExerciseIds = services =>
-  listExerciseIds(readStores(services).activeWorkout.getValue().workout);
+const listActiveExerciseIds = services => listExerciseIds(readActiveWorkout(services));
 
 function getDemoUri() {
   const images = screen.UNSAFE_getAllByType(Image);
@@ -37,7 +43,7 @@ function getDemoUri() {
 
 async function chooseFilter(filterName, optionName) {
   await pressButton(filterName);
-  await user.press(screen.getByRole('radio', { name: optionName }));
+  await selectOption(optionName);
 }
 
 function addSquatWorkouts(workoutCount) {
@@ -102,7 +108,7 @@ describe('Exercise detail', () => {
     await openExercise('Back squat');
     expect(screen.getByText('Take a big breath and brace.')).toBeOnTheScreen();
 
-    await user.press(screen.getByRole('radio', { name: 'Mistakes' }));
+    await selectOption('Mistakes');
 
     expect(screen.getByText(getExercise(SQUAT).mistakes[0])).toBeOnTheScreen();
   });
@@ -133,7 +139,7 @@ describe('Exercise detail', () => {
     await pressButton('Show end position');
 
     expect(getDemoUri()).toBe('./exercises/barbell-back-squat/end.webp');
-    expect(screen.queryByRole('button', { name: 'Play demonstration' })).toBeNull();
+    expect(queryButton('Play demonstration')).toBeNull();
   });
 
   it('starts a free workout when none is active', async () => {
@@ -142,7 +148,7 @@ describe('Exercise detail', () => {
 
     await pressButton('Add to current workout');
 
-    expect(readStores(services).activeWorkout.getValue().workout).toMatchObject({
+    expect(readActiveWorkout(services)).toMatchObject({
       source: 'free',
       exercises: [{ exerciseId: SQUAT }],
     });

@@ -1,3 +1,4 @@
+import { createHistoryScenario } from '@test/fixtures/history';
 import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -7,9 +8,10 @@ import { createWorkoutFixture, repeatSet } from '@test/fixtures/workouts';
 import {
   advanceTime,
   pressButton,
-  readStores,
+  readActiveWorkout,
   renderApp,
   restartApp,
+  selectOption,
   user,
 } from '@test/support/renderApp';
 import { startProgram } from '@/application/programRuns';
@@ -67,7 +69,7 @@ describe('Map', () => {
       stores.volumeTargets.updateValue(() => [{ muscleId: 'neck', minSets: 0, maxSets: 4 }]),
     );
 
-    await user.press(screen.getByRole('radio', { name: 'Volume' }));
+    await selectOption('Volume');
 
     expect(screen.getByText('In range')).toBeOnTheScreen();
     expect(screen.queryByText('10–20')).toBeNull();
@@ -75,7 +77,7 @@ describe('Map', () => {
 
   it('opens the builder with the most recovered focus', async () => {
     const workout = createWorkoutFixture({ 'barbell-back-squat': repeatSet(5) });
-    await renderApp(({ stores }) => stores.history.getValue().saveWorkouts([workout]));
+    await renderApp(createHistoryScenario(workout));
     expect(screen.getByText('Upper body today')).toBeOnTheScreen();
 
     await pressButton('Build');
@@ -88,7 +90,7 @@ describe('Map', () => {
 
     await pressButton('Start');
 
-    expect(readStores(services).activeWorkout.getValue().workout).toMatchObject({
+    expect(readActiveWorkout(services)).toMatchObject({
       source: 'program',
       programPosition: { week: 1, day: 1 },
     });

@@ -1,34 +1,21 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 import { addKneeInjury } from '@dev/scenarios/kneeInjury';
 import {
   enterText,
-  openTab,
+  pickDate,
   pressButton,
   readStores,
-  renderApp,
+  renderTab,
+  selectOption,
   user,
 } from '@test/support/renderApp';
 import { saveManualSample } from '@/application/health/manualSamples';
 
-async function openMe(setUp?) {
-  const services = await renderApp(setUp);
-  await openTab('Me');
-  return services;
-}
-
-const selectOption = (name: string) => user.press(screen.getByRole('radio', { name }));
 const getSaveButton = () => screen.getByRole('button', { name: 'Save' });
-
-async function pickDate(fieldName: RegExp, date: Date) {
-  await pressButton(fieldName);
-  fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, date);
-  if (Platform.OS === 'ios') await pressButton('Done');
-}
 
 describe('units', () => {
   it('changes through the picker', async () => {
-    const services = await openMe();
+    const services = await renderTab('Me');
 
     await pressButton('Units');
     fireEvent(screen.getByTestId('picker'), 'valueChange', 'lb', 1);
@@ -42,7 +29,7 @@ describe('injuries', () => {
   const listInjuries = services => readStores(services).injuries.getValue();
 
   async function startKneeInjury() {
-    const services = await openMe();
+    const services = await renderTab('Me');
     await pressButton('Add injury');
     await selectOption('Knee');
     return services;
@@ -51,7 +38,7 @@ describe('injuries', () => {
   it('adds one', async () => {
     await startKneeInjury();
     await selectOption('Right');
-    await pickDate(/^Started/, new Date(2027, 0, 5));
+    await pickDate('Started', new Date(2027, 0, 5));
 
     await pressButton('Save');
 
@@ -62,7 +49,7 @@ describe('injuries', () => {
 
   it('moves a future start date to today', async () => {
     const services = await startKneeInjury();
-    await pickDate(/^Started/, new Date(2027, 0, 20));
+    await pickDate('Started', new Date(2027, 0, 20));
 
     await pressButton('Save');
 
@@ -89,7 +76,7 @@ describe('injuries', () => {
   });
 
   it('edits one in place', async () => {
-    const services = await openMe(addKneeInjury);
+    const services = await renderTab('Me', addKneeInjury);
     await pressButton(/^Left knee/);
     await enterText('Note (optional)', 'Better');
 
@@ -99,7 +86,7 @@ describe('injuries', () => {
   });
 
   it('resolves one and reopens it', async () => {
-    const services = await openMe(addKneeInjury);
+    const services = await renderTab('Me', addKneeInjury);
 
     await pressButton('Resolve Left knee');
     expect(listInjuries(services)).toMatchObject([{ status: 'resolved' }]);
@@ -110,7 +97,7 @@ describe('injuries', () => {
   });
 
   it('deletes one, with undo', async () => {
-    const services = await openMe(addKneeInjury);
+    const services = await renderTab('Me', addKneeInjury);
     await pressButton(/^Left knee/);
 
     await pressButton('Delete');
@@ -126,7 +113,7 @@ describe('samples', () => {
     readStores(services).healthSamples.getValue().listSamples(metric);
 
   async function editStoredWeight(unit = 'kg') {
-    const services = await openMe(application =>
+    const services = await renderTab('Me', application =>
       saveManualSample(application, { metric: 'bodyweight', value: 100, date: '2027-01-12' }),
     );
     await selectOption(unit);
@@ -136,7 +123,7 @@ describe('samples', () => {
   }
 
   it('shows a new bodyweight and its change on the card', async () => {
-    await openMe(application =>
+    await renderTab('Me', application =>
       saveManualSample(application, { metric: 'bodyweight', value: 83.6, date: '2026-12-14' }),
     );
     await pressButton('Add bodyweight');
@@ -150,7 +137,7 @@ describe('samples', () => {
   });
 
   it('refuses an implausible bodyweight', async () => {
-    await openMe();
+    await renderTab('Me');
     await pressButton('Add bodyweight');
 
     await enterText('Weight', '824');
@@ -163,7 +150,7 @@ describe('samples', () => {
     const services = await editStoredWeight('lb');
     expect(screen.getByLabelText('Weight')).toHaveDisplayValue('220.5');
 
-    await pickDate(/^Date/, new Date(2026, 11, 30));
+    await pickDate('Date', new Date(2026, 11, 30));
     await pressButton('Save');
 
     expect(listSamples(services)).toMatchObject([{ value: 100, date: '2026-12-30' }]);
@@ -180,7 +167,7 @@ describe('samples', () => {
   });
 
   it('dates typed sleep today', async () => {
-    const services = await openMe();
+    const services = await renderTab('Me');
     await pressButton(/^Sleep/);
     await pressButton('Add sleep');
     await enterText('Hours asleep', '5.5');
@@ -195,7 +182,7 @@ describe('volume targets', () => {
   const listTargets = services => readStores(services).volumeTargets.getValue();
 
   async function enterMinimum(rowName: RegExp, minSets: string) {
-    const services = await openMe();
+    const services = await renderTab('Me');
     await pressButton(/^Weekly volume targets/);
     await pressButton(rowName);
     await enterText('Minimum sets', minSets);
@@ -235,7 +222,7 @@ describe('analytics', () => {
   }
 
   it('records the launch and each screen', async () => {
-    const services = await openMe();
+    const services = await renderTab('Me');
 
     expect(listSentEvents(services)).toMatchObject([
       { name: 'app_open' },
@@ -245,7 +232,7 @@ describe('analytics', () => {
   });
 
   it('sends nothing after an opt-out', async () => {
-    const services = await openMe();
+    const services = await renderTab('Me');
 
     await user.press(screen.getByRole('switch', { name: 'Share anonymous usage' }));
     await pressButton('Privacy and licences');

@@ -12,8 +12,9 @@ import {
   enterText,
   openTab,
   pressButton,
-  readStores,
+  readActiveWorkout,
   renderApp,
+  renderTab,
   user,
 } from '@test/support/renderApp';
 import { walkScreens } from '@test/support/screenWalk';
@@ -104,8 +105,7 @@ describe('every screen', () => {
 });
 
 async function openTargetDialog() {
-  const services = await renderApp();
-  await openTab('Me');
+  const services = await renderTab('Me');
   await pressButton(/^Weekly volume targets/);
   await pressButton(/^All muscles/);
   return services;
@@ -203,7 +203,7 @@ describe('Android’s back button', () => {
     pressAndroidBack();
 
     expect(screen.getByRole('tab', { name: 'Map', selected: true })).toBeOnTheScreen();
-    expect(readStores(services).activeWorkout.getValue().workout).not.toBeNull();
+    expect(readActiveWorkout(services)).not.toBeNull();
   });
 });
 

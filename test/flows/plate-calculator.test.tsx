@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressButton, readStores, user } from '@test/support/renderApp';
+import { enterText, pressButton, readStores, selectOption, user } from '@test/support/renderApp';
 import { chooseMenuAction, enterWeight, openRunner, readSetValues } from '@test/support/runner';
 
 async function chooseActionAt100Kg(action: string) {
@@ -28,7 +28,7 @@ it('offers the nearest loadable weight for an impossible target', async () => {
 it('uses and remembers the bar and plates of the user', async () => {
   const services = await chooseActionAt100Kg('Plate calculator');
 
-  await user.press(screen.getByRole('radio', { name: '15' }));
+  await selectOption('15');
   await pressButton('Remove a pair of 15 kg');
 
   expect(screen.getByText('20 + 20 + 2.5')).toBeOnTheScreen();

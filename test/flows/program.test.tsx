@@ -1,29 +1,25 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 import { addKneeInjury } from '@dev/scenarios/kneeInjury';
 import { createProgramScenario } from '@dev/scenarios/programRuns';
 import type { Scenario } from '@dev/scenarios/scenario';
 import {
   openTab,
+  pickDate,
   pressButton,
+  readActiveWorkout,
   readStores,
   renderApp,
+  renderTab,
   restartApp,
-  user,
+  selectOption,
 } from '@test/support/renderApp';
 
 const DAY_MS = 86_400_000;
 const onFirstDay = createProgramScenario('full-body');
 const onSecondDay = createProgramScenario('full-body', { currentDay: 2 });
 
-async function openTrainTab(setUp?: Scenario) {
-  const services = await renderApp(setUp);
-  await openTab('Train');
-  return services;
-}
-
 async function openProgram(name: RegExp, setUp?: Scenario) {
-  const services = await openTrainTab(setUp);
+  const services = await renderTab('Train', setUp);
   await pressButton('Training programs');
   await pressButton(name);
   return services;
@@ -44,7 +40,7 @@ describe('the detail', () => {
     await openProgram(/5×5 strength/);
     expect(screen.getAllByText('5 × 5')).toHaveLength(3);
 
-    await user.press(screen.getByRole('radio', { name: '8' }));
+    await selectOption('8');
 
     expect(screen.getAllByText('3 × 5')).toHaveLength(2);
   });
@@ -70,9 +66,7 @@ describe('starting', () => {
 
   it('says when a program with a future start date starts', async () => {
     await openProgram(/Full body/);
-    await pressButton('Start date, Today');
-    fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, new Date(2027, 0, 18));
-    if (Platform.OS === 'ios') await pressButton('Done');
+    await pickDate('Start date', new Date(2027, 0, 18));
 
     await pressButton('Start program');
 
@@ -114,7 +108,7 @@ describe('starting', () => {
 
 describe('an active run', () => {
   it('shows the next day after a day is finished in the Runner', async () => {
-    await openTrainTab(createProgramScenario('bodyweight-only'));
+    await renderTab('Train', createProgramScenario('bodyweight-only'));
     await pressButton('Start day');
 
     await logOneSetAndFinish();
@@ -132,7 +126,7 @@ describe('an active run', () => {
   });
 
   it('skips a day, with an undo', async () => {
-    await openTrainTab(onFirstDay);
+    await renderTab('Train', onFirstDay);
     await pressButton('Program options');
 
     await pressButton(/Skip day/);
@@ -143,19 +137,19 @@ describe('an active run', () => {
   });
 
   it('repeats the previous day', async () => {
-    const services = await openTrainTab(onSecondDay);
+    const services = await renderTab('Train', onSecondDay);
     await pressButton('Program options');
 
     await pressButton(/Repeat Squat day/);
 
-    expect(readStores(services).activeWorkout.getValue().workout).toMatchObject({
+    expect(readActiveWorkout(services)).toMatchObject({
       name: 'Squat day',
       programPosition: { week: 1, day: 1 },
     });
   });
 
   it('is left after confirmation', async () => {
-    const services = await openTrainTab(onFirstDay);
+    const services = await renderTab('Train', onFirstDay);
     await pressButton('Program options');
 
     await pressButton('Leave program');
@@ -165,7 +159,10 @@ describe('an active run', () => {
   });
 
   it('is shown as complete after the last day', async () => {
-    await openTrainTab(createProgramScenario('bodyweight-only', { currentWeek: 6, currentDay: 3 }));
+    await renderTab(
+      'Train',
+      createProgramScenario('bodyweight-only', { currentWeek: 6, currentDay: 3 }),
+    );
     await pressButton('Start day');
 
     await logOneSetAndFinish();
@@ -175,8 +172,7 @@ describe('an active run', () => {
 });
 
 describe('with a knee injury', () => {
-  const getFirstExerciseId = services =>
-    readStores(services).activeWorkout.getValue().workout.exercises[0].exerciseId;
+  const getFirstExerciseId = services => readActiveWorkout(services).exercises[0].exerciseId;
 
   it('warns about the squat and keeps it in the workout', async () => {
     const services = await openProgram(/5×5 strength/, addKneeInjury);

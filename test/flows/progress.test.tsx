@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createEarlierWorkout, createHistoryScenario } from '@test/fixtures/history';
 import { getExercise, repeatSet } from '@test/fixtures/workouts';
-import { advanceTime, openTab, pressButton, renderApp, user } from '@test/support/renderApp';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  renderApp,
+  selectOption,
+} from '@test/support/renderApp';
 
 const BENCH = 'barbell-bench-press';
 
@@ -22,7 +28,6 @@ async function openProgress(...workouts) {
 }
 
 const getChart = (name = /chart/) => screen.getByRole('slider', { name });
-const chooseOption = name => user.press(screen.getByRole('radio', { name }));
 
 describe('exercise chart', () => {
   it('explains itself before the first workout', async () => {
@@ -65,7 +70,7 @@ describe('exercise chart', () => {
   it('switches to volume', async () => {
     await openProgress(...BENCH_WORKOUTS);
 
-    await chooseOption('Volume');
+    await selectOption('Volume');
 
     expect(getChart(/^Volume chart/)).toHaveAccessibilityValue({ text: '600 kg on 12 Jan' });
   });
@@ -74,7 +79,7 @@ describe('exercise chart', () => {
     await openProgress(createBenchWorkout(60, 50), ...BENCH_WORKOUTS);
 
     await pressButton('Time range, 3 months');
-    await chooseOption('1 month');
+    await selectOption('1 month');
 
     expect(getChart(/from 96 kg/)).toBeOnTheScreen();
   });
@@ -106,7 +111,7 @@ describe('exercise chart', () => {
     await openProgress(...BENCH_WORKOUTS, createEarlierWorkout(1, { [exerciseId]: [set] }));
 
     await pressButton(/^Exercise,/);
-    await chooseOption(new RegExp(`^${getExercise(exerciseId).name}`));
+    await selectOption(new RegExp(`^${getExercise(exerciseId).name}`));
 
     expect(getChart()).toHaveAccessibleName(summary);
   });

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { changeAppState } from '@test/support/deviceEvents';
-import { advanceTime, enterText, openTab, pressButton } from '@test/support/renderApp';
-import { chooseMenuAction, openRunner, readActiveWorkout, tickSet } from '@test/support/runner';
+import {
+  advanceTime,
+  enterText,
+  openTab,
+  pressButton,
+  readActiveWorkout,
+} from '@test/support/renderApp';
+import { chooseMenuAction, openRunner, tickSet } from '@test/support/runner';
 
 async function startRest(promptAnswer = 'granted') {
   const services = await openRunner(['pull-up']);

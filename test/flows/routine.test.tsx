@@ -1,3 +1,4 @@
+import { createHistoryScenario } from '@test/fixtures/history';
 import { openRoutine, readRoutines, renderWithRoutine, ROUTINE } from '@test/support/routines';
 import { screen } from '@testing-library/react-native';
 import { createInjuryFixture, createWorkoutFixture, getExercise } from '@test/fixtures/workouts';
@@ -5,28 +6,26 @@ import {
   enterText,
   openTab,
   pressButton,
-  readStores,
+  readActiveWorkout,
   renderApp,
+  renderTab,
   user,
 } from '@test/support/renderApp';
 import { addPlanExercise, listPlanNames } from '@test/support/sessionBuilder';
 
 it('logs the first set in three taps from launch', async () => {
   const workout = createWorkoutFixture({ 'barbell-back-squat': [{ weightKg: 80, reps: 6 }] });
-  const services = await renderWithRoutine(({ stores }) =>
-    stores.history.getValue().saveWorkouts([workout]),
-  );
+  const services = await renderWithRoutine(createHistoryScenario(workout));
 
   await pressButton('Start Monday');
   await user.press(await screen.findByRole('checkbox', { name: 'Back squat set 1 done' }));
 
-  const { exercises } = readStores(services).activeWorkout.getValue().workout;
+  const { exercises } = readActiveWorkout(services);
   expect(exercises[0].sets[0]).toMatchObject({ weightKg: 80, done: true });
 });
 
 it('creates a routine', async () => {
-  await renderApp();
-  await openTab('Train');
+  await renderTab('Train');
   await pressButton('New routine');
 
   await enterText('Name', 'Chest day');
@@ -37,8 +36,7 @@ it('creates a routine', async () => {
 });
 
 it('saves a generated session as a routine', async () => {
-  const services = await renderApp();
-  await openTab('Train');
+  const services = await renderTab('Train');
   await pressButton('View session');
   const expectedNames = listPlanNames();
 
@@ -51,9 +49,7 @@ it('saves a generated session as a routine', async () => {
 
 it('saves a finished workout as a routine', async () => {
   const workout = createWorkoutFixture({ 'barbell-row': [{}, {}] }, { name: 'Rows' });
-  const services = await renderApp(({ stores }) =>
-    stores.history.getValue().saveWorkouts([workout]),
-  );
+  const services = await renderApp(createHistoryScenario(workout));
   await openTab('Log');
   await pressButton(/Rows/);
 
@@ -100,7 +96,7 @@ it('starts a superset that was made in the editor', async () => {
   await pressButton('Done');
   await pressButton('Save and start');
 
-  const [first, second] = readStores(services).activeWorkout.getValue().workout.exercises;
+  const [first, second] = readActiveWorkout(services).exercises;
   expect(first.supersetId).not.toBeNull();
   expect(second.supersetId).toBe(first.supersetId);
   expect(await screen.findByRole('button', { name: 'Finish' })).toBeOnTheScreen();

@@ -8,8 +8,11 @@ import {
   enterText,
   openTab,
   pressButton,
+  readActiveWorkout,
+  readHistory,
   readStores,
   renderApp,
+  selectOption,
   user,
 } from '@test/support/renderApp';
 import {
@@ -17,7 +20,6 @@ import {
   enterWeight,
   getTick,
   openRunner,
-  readActiveWorkout,
   readSetValues,
   tickSet,
 } from '@test/support/runner';
@@ -41,7 +43,7 @@ const listExerciseIds = services =>
 
 async function chooseUnit(unit: string) {
   await chooseMenuAction('Bench press', 'Rest, unit and pinned note');
-  await user.press(screen.getByRole('radio', { name: unit }));
+  await selectOption(unit);
   await pressButton('Done');
 }
 
@@ -102,8 +104,8 @@ describe('logging', () => {
     const services = await openBench();
 
     await pressButton(`${SET_3} options`);
-    await user.press(screen.getByRole('radio', { name: 'Failure' }));
-    await user.press(screen.getByRole('radio', { name: '9.5' }));
+    await selectOption('Failure');
+    await selectOption('9.5');
 
     expect(readActiveWorkout(services).exercises[0].sets[2]).toMatchObject({
       technique: 'failure',
@@ -407,6 +409,6 @@ describe('ending the workout', () => {
     await pressButton('Finish it and start new');
 
     expect(screen.getByText('What are you training?')).toBeOnTheScreen();
-    expect(readStores(services).history.getValue().findWorkout(id).name).toBe('Upper B');
+    expect(readHistory(services).findWorkout(id).name).toBe('Upper B');
   });
 });

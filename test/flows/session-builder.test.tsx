@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createInjuryFixture, getExercise } from '@test/fixtures/workouts';
 import {
   enterText,
-  openTab,
   pressButton,
-  readStores,
+  readActiveWorkout,
   renderApp,
+  renderTab,
   restartApp,
 } from '@test/support/renderApp';
 import {
@@ -19,14 +19,13 @@ import {
 
 /** Opens the session that the Train tab proposes. */
 async function openSession(setUp?) {
-  const services = await renderApp(setUp);
-  await openTab('Train');
+  const services = await renderTab('Train', setUp);
   await pressButton('View session');
   return services;
 }
 
 function listStartedNames(services) {
-  const { workout } = readStores(services).activeWorkout.getValue();
+  const workout = readActiveWorkout(services);
   return workout.exercises.map(({ exerciseId }) => getExercise(exerciseId).name);
 }
 
@@ -88,7 +87,7 @@ describe('result', () => {
     await pressButton('Generate');
     await pressButton('Start');
 
-    expect(readStores(services).activeWorkout.getValue().workout).toMatchObject({
+    expect(readActiveWorkout(services)).toMatchObject({
       name: 'Full body session',
       source: 'builder',
     });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, enterText, pressButton } from '@test/support/renderApp';
-import { getTick, openRunner, readActiveWorkout, tickSet } from '@test/support/runner';
+import { advanceTime, enterText, pressButton, readActiveWorkout } from '@test/support/renderApp';
+import { getTick, openRunner, tickSet } from '@test/support/runner';
 
 const readFirstSet = services => readActiveWorkout(services).exercises[0].sets[0];
 

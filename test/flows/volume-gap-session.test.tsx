@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createWorkoutFixture, repeatSet } from '@test/fixtures/workouts';
-import { openTab, pressButton, readStores, renderApp } from '@test/support/renderApp';
+import { openTab, pressButton, readActiveWorkout, renderApp } from '@test/support/renderApp';
 import { listPlanExercises } from '@test/support/sessionBuilder';
 import { listPrimaryMuscleIds } from '@/domain/exercise';
 import { MUSCLE_IDS } from '@/domain/muscle';
@@ -32,7 +32,7 @@ it('starts a workout with the sets that close the gap', async () => {
 
   await pressButton('Start');
 
-  const { exercises } = readStores(services).activeWorkout.getValue().workout;
+  const { exercises } = readActiveWorkout(services);
   expect(exercises.map(({ sets }) => sets.length)).toEqual([4]);
 });
 

@@ -7,9 +7,11 @@ import {
   enterText,
   openTab,
   pressButton,
-  readStores,
+  readHistory,
   renderApp,
+  renderTab,
   restartApp,
+  selectOption,
   user,
 } from '@test/support/renderApp';
 
@@ -18,7 +20,7 @@ const addWorkout = ({ stores }) =>
     .getValue()
     .saveWorkouts([createWorkoutFixture({ 'pull-up': [{}] }, { name: 'Back day' })]);
 
-const countWorkouts = services => readStores(services).history.getValue().countWorkouts();
+const countWorkouts = services => readHistory(services).countWorkouts();
 
 async function chooseFile(services, rowName, text) {
   services.fileSharing.fileToPick = createPickedFile('file', text);
@@ -48,8 +50,7 @@ async function deleteAllData() {
 
 describe('import', () => {
   it('is offered by the empty Log', async () => {
-    await renderApp();
-    await openTab('Log');
+    await renderTab('Log');
 
     await pressButton(/^Import/);
 
@@ -69,7 +70,7 @@ describe('import', () => {
     await previewCsv(readSample('strong-comma.csv'));
     expect(await screen.findByRole('button', { name: 'Import 3 workouts' })).toBeDisabled();
 
-    await user.press(screen.getByRole('radio', { name: 'Pounds' }));
+    await selectOption('Pounds');
 
     expect(screen.getByRole('button', { name: 'Import 3 workouts' })).toBeEnabled();
   });
@@ -83,9 +84,7 @@ describe('import', () => {
     await runImport('Import 1 workout');
     await screen.findByText('Imported from FitNotes');
 
-    expect(readStores(services).history.getValue().listLoggedExerciseIds()).toEqual([
-      'barbell-bench-press',
-    ]);
+    expect(readHistory(services).listLoggedExerciseIds()).toEqual(['barbell-bench-press']);
   });
 
   it('is undone from its report', async () => {
@@ -116,8 +115,7 @@ describe('import', () => {
 });
 
 it('shows the date of the last export', async () => {
-  await renderApp();
-  await openTab('Me');
+  await renderTab('Me');
 
   await pressButton(/^Export as JSON/);
 
@@ -125,8 +123,7 @@ it('shows the date of the last export', async () => {
 });
 
 it('deletes nothing until DELETE is typed', async () => {
-  await renderApp(addWorkout);
-  await openTab('Me');
+  await renderTab('Me', addWorkout);
   await pressButton('Delete all data');
 
   await enterText('Type DELETE to confirm', 'delete');
@@ -135,8 +132,7 @@ it('deletes nothing until DELETE is typed', async () => {
 });
 
 it('empties the Log when all data is deleted', async () => {
-  await renderApp(addWorkout);
-  await openTab('Me');
+  await renderTab('Me', addWorkout);
 
   await deleteAllData();
   await openTab('Log');
@@ -145,8 +141,7 @@ it('empties the Log when all data is deleted', async () => {
 });
 
 it('restores an export after all data was deleted', async () => {
-  const services = await renderApp(addWorkout);
-  await openTab('Me');
+  const services = await renderTab('Me', addWorkout);
   await pressButton(/^Export as JSON/);
   const [{ text }] = services.fileSharing.sharedFiles;
   await deleteAllData();

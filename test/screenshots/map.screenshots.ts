@@ -1,7 +1,7 @@
 import { test, type Route } from '@playwright/test';
-import { openBodyViewer, selectOption } from '@test/browser/bodyViewer';
+import { openBodyViewer } from '@test/browser/bodyViewer';
 import { captureScreen } from '@test/browser/captureScreen';
-import { openPreview, pressButton } from '@test/browser/openPreview';
+import { openPreview, pressButton, selectOption } from '@test/browser/openPreview';
 
 test('first launch', async ({ page }) => {
   await openPreview(page);

@@ -1,4 +1,5 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { createFakeServices, type FakeServices } from '@dev/fakes/fakeServices';
 import type { Scenario } from '@dev/scenarios/scenario';
 import { NOW } from '@test/fixtures/workouts';
@@ -32,6 +33,12 @@ export async function renderApp(setUp?: Scenario, overrides: Partial<FakeService
   return services;
 }
 
+export async function renderTab(name: string, setUp?: Scenario) {
+  const services = await renderApp(setUp);
+  await openTab(name);
+  return services;
+}
+
 /** Kills the app, and launches it again on the same store after `closedDurationMs`. */
 export async function restartApp(services: FakeServices, closedDurationMs = 0) {
   screen.unmount();
@@ -47,6 +54,14 @@ export function readStores(services: FakeServices) {
   return openApplication(services).stores;
 }
 
+export function readActiveWorkout(services: FakeServices) {
+  return readStores(services).activeWorkout.getValue().workout;
+}
+
+export function readHistory(services: FakeServices) {
+  return readStores(services).history.getValue();
+}
+
 export async function pressButton(name: string | RegExp) {
   await user.press(await screen.findByRole('button', { name }));
 }
@@ -60,4 +75,19 @@ export async function enterText(label: string | RegExp, text: string) {
   const field = await screen.findByLabelText(label);
   await user.clear(field);
   await user.type(field, text);
+}
+
+export async function selectOption(name: string | RegExp) {
+  await user.press(await screen.findByRole('radio', { name }));
+}
+
+export function queryButton(name: string | RegExp) {
+  return screen.queryByRole('button', { name });
+}
+
+/** Opens the date or time field with `label`, and confirms `date` in the platform's picker. */
+export async function pickDate(label: string, date: Date) {
+  await pressButton(new RegExp(`^${label},`));
+  fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, date);
+  if (Platform.OS === 'ios') await pressButton('Done');
 }

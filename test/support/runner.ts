@@ -5,7 +5,7 @@ import { getExercise } from '@test/fixtures/workouts';
 import { startWorkout } from '@/application/workoutLifecycle';
 import { listSets, type FinishedWorkout } from '@/domain/workout';
 import { planExercise, type PlannedExercise } from '@/domain/workoutPlan';
-import { enterText, pressButton, readStores, renderApp, user } from './renderApp';
+import { enterText, pressButton, readActiveWorkout, renderApp, user } from './renderApp';
 
 type RunnerOptions = { history?: FinishedWorkout[]; setUp?: Scenario };
 
@@ -27,10 +27,6 @@ export async function openRunner(
   });
   await pressButton('Resume');
   return services;
-}
-
-export function readActiveWorkout(services: FakeServices) {
-  return readStores(services).activeWorkout.getValue().workout;
 }
 
 /** Returns the stored value of `field` for every set of the workout in progress. */

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BUNDLED_EXERCISES } from '@/content/catalog';
-import { enterText, openTab, pressButton, user } from './renderApp';
+import { enterText, openTab, pressButton, selectOption, user } from './renderApp';
 
 export async function openBuilder() {
   await openTab('Train');
@@ -14,7 +14,7 @@ export async function chooseMinutes(minutes: number) {
 }
 
 export async function chooseFocus(name: string) {
-  await user.press(await screen.findByRole('radio', { name: new RegExp(`^${name}`) }));
+  await selectOption(new RegExp(`^${name}`));
 }
 
 export async function chooseMuscle(name: string) {
