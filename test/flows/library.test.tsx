@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { createHistoryScenario } from '@test/fixtures/history';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { useReducedMotion } from 'react-native-reanimated';
 import { addKneeInjury } from '@dev/scenarios/kneeInjury';
@@ -184,6 +185,19 @@ describe('Exercise history', () => {
     await openSquatHistory(2);
 
     expect(screen.getByRole('button', { name: /Estimated 1RM/ })).toHaveTextContent(/116\.7\skg/);
+  });
+
+  it('marks a drop set without giving it a set number', async () => {
+    const workout = createWorkoutFixture({
+      [SQUAT]: [{}, { weightKg: 80, technique: 'drop' }, { weightKg: 90 }],
+    });
+    await renderApp(createHistoryScenario(workout));
+    await openExercise('Back squat');
+
+    await pressButton('View history');
+
+    const texts = within(queryButton('90 kg × 5')).getAllByText(/^(\d|D)$/);
+    expect(texts.map(text => String(text.props.children))).toEqual(['1', 'D', '2']);
   });
 
   it('opens the workout of a performance', async () => {

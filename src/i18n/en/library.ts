@@ -50,12 +50,7 @@ export const exerciseHistory = {
   records: 'Records',
   viewCharts: 'View charts',
   workouts: 'Workouts',
-  recordBadge_one: '{{count}} record',
-  recordBadge_other: '{{count}} records',
-  warmUpMarker: 'W',
-  warmUp: 'Warm-up',
-  technique: { drop: 'Drop set', failure: 'To failure' },
-  rpe: 'RPE {{rpe}}',
+
   emptyTitle: 'No sets logged yet',
   emptyMessage: 'Finish a workout with working sets of this exercise to see them and your records.',
 } as const;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Exercise } from '@/domain/exercise';
+import { getSetNumber, getSetType } from '@/domain/setTypes';
 import { listExerciseSets } from '@/domain/workout';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useToday } from '@/hooks/useToday';
@@ -37,7 +38,7 @@ export function PerformanceCard({
   if (!workout) return null;
 
   const sets = listExerciseSets(workout, exercise.id);
-  const workingSets = sets.filter(set => set.kind === 'working');
+
   const recordCount = history
     .listWorkoutRecords(workout)
     .filter(record => record.exerciseId === exercise.id).length;
@@ -55,27 +56,27 @@ export function PerformanceCard({
           <Badge
             variant="accentSubtle"
             icon={Trophy}
-            label={t('exerciseHistory.recordBadge', { count: recordCount })}
+            label={t('log.recordCount', { count: recordCount })}
           />
         )}
         <Icon icon={ChevronRight} color="textSecondary" size={18} />
       </Row>
       <Stack gap="xs">
         {sets.map(set => {
-          const isWarmUp = set.kind === 'warmup';
+          const { series, number } = getSetNumber(sets, set);
+          const type = getSetType(set);
           return (
             <Row key={set.id}>
               <Text variant="captionStrong" color="textSecondary" tabular style={styles.marker}>
-                {isWarmUp ? t('exerciseHistory.warmUpMarker') : workingSets.indexOf(set) + 1}
+                {series === 'working' ? number : t(`workoutEditor.setTypeLetter.${series}`)}
               </Text>
-              <Text color={isWarmUp ? 'textSecondary' : 'textPrimary'} tabular>
+              <Text color={type === 'warmup' ? 'textSecondary' : 'textPrimary'} tabular>
                 {formatSet(set, exercise.measurement, unit)}
               </Text>
               <Text variant="caption" color="textSecondary" align="right" style={styles.details}>
                 {joinDetails([
-                  isWarmUp && t('exerciseHistory.warmUp'),
-                  set.technique && t(`exerciseHistory.technique.${set.technique}`),
-                  set.rpe !== null && t('exerciseHistory.rpe', { rpe: set.rpe }),
+                  type !== 'working' && t(`workoutEditor.setType.${type}`),
+                  set.rpe !== null && t('workoutEditor.effortValue', { rpe: set.rpe }),
                 ])}
               </Text>
             </Row>
