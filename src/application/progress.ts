@@ -1,7 +1,7 @@
 import type { HealthSampleRepository } from '@/data/healthSampleRepository';
 import type { WorkoutHistory } from '@/data/history/workoutHistory';
-import { addCalendarDays, type LocalDate } from '@/domain/calendar';
-import { compareKeys } from '@/domain/collections';
+import { addCalendarDays, type DateRange, type LocalDate } from '@/domain/calendar';
+import { compareKeys, sumBy } from '@/domain/collections';
 import { toDailyPoints, type ExerciseMetric } from '@/domain/exerciseTrend';
 import { selectDailySamples, type HealthMetric } from '@/domain/healthSample';
 import { downsamplePoints, type DatedValue } from '@/domain/timeSeries';
@@ -68,4 +68,10 @@ export function readWeakPoints(history: WorkoutHistory, today: LocalDate): WeakP
       .filter(performance => performance.localDate <= today);
     return Math.max(0, ...performances.map(performance => performance.bestValues.e1rm ?? 0));
   });
+}
+
+export function countRecordsInRange(history: WorkoutHistory, range: DateRange): number {
+  return sumBy(history.listReferencesInRange(range), ({ workoutId }) =>
+    history.countWorkoutRecords(workoutId),
+  );
 }

@@ -1,3 +1,5 @@
+import { listExerciseMuscles, type Exercise } from './exercise';
+import type { MuscleId } from './muscle';
 import { FLOAT_TOLERANCE } from './numberRange';
 
 export const MAIN_LIFTS = ['squat', 'bench', 'deadlift', 'press'] as const;
@@ -13,6 +15,7 @@ export const MAIN_LIFT_EXERCISE_IDS: Record<MainLift, string> = {
 /** Today included. */
 export const WEAK_POINT_DAY_COUNT = 90;
 const RATIO_TOLERANCE = 0.1;
+const MIN_NAMED_MUSCLE_COUNT = 2;
 
 const EXPECTED_RATIOS = [
   { lift: 'bench', referenceLift: 'squat', expected: 0.75 },
@@ -75,4 +78,11 @@ export function analyzeWeakPoints(getBestE1rm: (lift: MainLift) => number): Weak
     .concat(findSquatWeakPoints(ratios))
     .sort((first, second) => second.shortfall - first.shortfall);
   return { status: 'ready', ratios, weakPoints };
+}
+
+/** Returns the muscles to train for `lift`: the primary ones, or else its two strongest. */
+export function listLiftMuscleIds(lift: Exercise): MuscleId[] {
+  return listExerciseMuscles(lift)
+    .filter(({ role }, index) => role === 'primary' || index < MIN_NAMED_MUSCLE_COUNT)
+    .map(muscle => muscle.muscleId);
 }

@@ -3,8 +3,8 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getWeekRange, type DateRange } from '@/domain/calendar';
-import { sumBy } from '@/domain/collections';
+import { countRecordsInRange } from '@/application/progress';
+import { getWeekRange } from '@/domain/calendar';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useFocusedStoreValue } from '@/hooks/useStoreValue';
 import { useToday } from '@/hooks/useToday';
@@ -21,15 +21,11 @@ function useRecordCaption(): string {
   const history = useFocusedStoreValue('history');
   const today = useToday();
   return useMemo(() => {
-    const countRecords = (range: DateRange) =>
-      sumBy(history.listReferencesInRange(range), ({ workoutId }) =>
-        history.countWorkoutRecords(workoutId),
-      );
-    const todayCount = countRecords({ first: today, last: today });
+    const todayCount = countRecordsInRange(history, { first: today, last: today });
     if (todayCount > 0) {
       return t('progress.recordsToday', { count: todayCount });
     }
-    const count = countRecords(getWeekRange(today));
+    const count = countRecordsInRange(history, getWeekRange(today));
     return count > 0 ? t('progress.recordsThisWeek', { count }) : t('progress.caption');
   }, [history, today, t]);
 }

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BodyThumbnail } from '@/components/body/BodyThumbnail';
 import { MUSCLES } from '@/content/muscles';
-import { listExerciseMuscles } from '@/domain/exercise';
-import { MAIN_LIFT_EXERCISE_IDS, type WeakPoint } from '@/domain/weakPoints';
+import { listLiftMuscleIds, MAIN_LIFT_EXERCISE_IDS, type WeakPoint } from '@/domain/weakPoints';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { Button } from '@/ui/Button';
@@ -13,9 +12,6 @@ import { Stack } from '@/ui/layout/Stack';
 import { Text } from '@/ui/Text';
 import { formatLiftRatio } from './formatLiftRatio';
 
-/** A lift with one primary muscle also names its strongest secondary one. */
-const MIN_MUSCLE_COUNT = 2;
-
 type WeakPointCardProps = { weakPoint: WeakPoint };
 
 export function WeakPointCard({ weakPoint }: WeakPointCardProps): ReactElement {
@@ -23,9 +19,7 @@ export function WeakPointCard({ weakPoint }: WeakPointCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { getExercise } = useStoreValue('catalog');
-  const muscleIds = listExerciseMuscles(getExercise(MAIN_LIFT_EXERCISE_IDS[lift]))
-    .filter(({ role }, index) => role === 'primary' || index < MIN_MUSCLE_COUNT)
-    .map(muscle => muscle.muscleId);
+  const muscleIds = listLiftMuscleIds(getExercise(MAIN_LIFT_EXERCISE_IDS[lift]));
   return (
     <Card variant="inverse" gap="md">
       <Row gap="md">
