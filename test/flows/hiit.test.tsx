@@ -8,6 +8,7 @@ import {
   enterText,
   openTab,
   pressButton,
+  queryButton,
   readActiveWorkout,
   readHistory,
   readStores,
@@ -118,6 +119,16 @@ describe('the editor', () => {
     await pressButton('Back');
 
     expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+  });
+
+  it('asks before a workout that starts from one of its exercises drops edits', async () => {
+    await openCircuit();
+    await enterText('Rounds', '4');
+    await pressButton(/^Burpee/);
+
+    await pressButton('Add to current workout');
+
+    expect(queryButton('Keep editing')).toBeOnTheScreen();
   });
 
   it('runs edits without saving them', async () => {

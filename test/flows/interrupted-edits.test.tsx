@@ -1,5 +1,6 @@
 import { createHistoryScenario } from '@test/fixtures/history';
 import { openRoutine, readRoutines, renderWithRoutine } from '@test/support/routines';
+import { openRunner, pickExercise } from '@test/support/runner';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createExerciseFixture, createWorkoutFixture } from '@test/fixtures/workouts';
 
@@ -15,14 +16,28 @@ import {
 import { addPlanExercise } from '@test/support/sessionBuilder';
 
 describe('a double tap', () => {
-  it('starts one workout and asks nothing', async () => {
-    await renderWithRoutine();
-    const button = screen.getByRole('button', { name: 'Start Monday' });
-
+  async function pressTwice(name: string | RegExp) {
+    const button = screen.getByRole('button', { name });
     await act(async () => {
       fireEvent.press(button);
       fireEvent.press(button);
     });
+  }
+
+  it('adds a picked exercise once', async () => {
+    const services = await openRunner([]);
+    await pressButton('Add exercise');
+    await pickExercise('checkbox', 'Bench press');
+
+    await pressTwice('Add 1 exercise');
+
+    expect(readActiveWorkout(services).exercises).toHaveLength(1);
+  });
+
+  it('starts one workout and asks nothing', async () => {
+    await renderWithRoutine();
+
+    await pressTwice('Start Monday');
 
     expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
   });
@@ -32,12 +47,8 @@ describe('a double tap', () => {
     await renderApp(createHistoryScenario(workout));
     await openTab('Log');
     await pressButton(/Rows/);
-    const row = screen.getByRole('button', { name: /^Barbell row/ });
 
-    await act(async () => {
-      fireEvent.press(row);
-      fireEvent.press(row);
-    });
+    await pressTwice(/^Barbell row/);
     await pressButton('Back');
 
     expect(screen.getByRole('heading', { name: 'Rows' })).toBeOnTheScreen();

@@ -12,6 +12,7 @@ import type { ExerciseSection } from './ExerciseList';
 import { SelectedExercises } from './SelectedExercises';
 import { SelectionMark } from './SelectionMark';
 import { useExerciseBrowser } from './useExerciseBrowser';
+import { usePickOnce } from './usePickOnce';
 
 type PickerPageProps = {
   onClose: () => void;
@@ -30,16 +31,12 @@ function PickerPage({ onClose, onPick }: PickerPageProps): ReactElement {
     [history, getExercise],
   );
   const [selectedIds, setSelectedIds] = useState<readonly string[]>([]);
+  const pickExercises = usePickOnce(onClose, onPick);
   const browser = useExerciseBrowser({ onCreate: toggleExercise });
   const selection = selectedIds.map(getExercise).filter(exercise => !exercise.isArchived);
 
   function toggleExercise({ id }: Exercise) {
     setSelectedIds(ids => toggleItem(ids, id));
-  }
-
-  function confirmSelection() {
-    onClose();
-    onPick(selection);
   }
 
   function arrangeSections(catalogSection: ExerciseSection): ExerciseSection[] {
@@ -71,7 +68,7 @@ function PickerPage({ onClose, onPick }: PickerPageProps): ReactElement {
                 : t('library.picker.addNone')
             }
             disabled={selection.length === 0}
-            onPress={confirmSelection}
+            onPress={() => pickExercises(selection)}
           />
         </>
       }

@@ -10,6 +10,7 @@ import { PageModal } from '@/ui/overlays/PageModal';
 import { ExerciseBrowser } from './ExerciseBrowser';
 import type { ExerciseSection } from './ExerciseList';
 import { useExerciseBrowser } from './useExerciseBrowser';
+import { usePickOnce } from './usePickOnce';
 
 type ExerciseSwapModalProps = {
   /** The exercise to replace. The modal is visible while it is set. */
@@ -34,6 +35,7 @@ function SwapPage({
   const injuries = useStoreValue('injuries');
   const preferences = useStoreValue('exercisePreferences');
   const builderInputs = useStoreValue('builderInputs');
+  const pickExercise = usePickOnce(onClose, onPick);
   const browser = useExerciseBrowser();
   // `exercise` is already undefined while the modal slides out.
   const [initialExercise] = useState(exercise);
@@ -47,11 +49,6 @@ function SwapPage({
       ? [{ title: t('library.swap.alternatives'), caption: t('library.swap.order'), exercises }]
       : [catalogSection];
   };
-
-  function pickExercise(replacement: Exercise) {
-    onClose();
-    onPick(replacement);
-  }
 
   return (
     <ModalScreen

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
@@ -45,8 +45,10 @@ export function HiitCircuitEditorScreen({
   });
   const values = useWatch({ control, compute: formValues => formValues });
   // The clock closes this screen when it opens the summary, which must not raise the prompt.
-  const isFocused = useIsFocused();
-  const { discardDialog, leaveScreen } = useDiscardPrompt(formState.isDirty && isFocused);
+  const isClockOpen = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === 'HiitClock'),
+  );
+  const { discardDialog, leaveScreen } = useDiscardPrompt(formState.isDirty && !isClockOpen);
 
   const timing = parseTiming(values);
   const circuit = parseCircuit(circuitId, values);

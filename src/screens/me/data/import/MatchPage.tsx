@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExerciseBrowser } from '@/components/exercise/ExerciseBrowser';
 import type { ExerciseSection } from '@/components/exercise/ExerciseList';
+import { usePickOnce } from '@/components/exercise/usePickOnce';
 import type { Exercise } from '@/domain/exercise';
 import type { ExerciseFilter } from '@/domain/exerciseFilter';
 import { listSimilarExercises } from '@/domain/exerciseSuggestion';
@@ -16,6 +17,7 @@ type MatchPageProps = {
 
 export function MatchPage({ name, onClose, onPick }: MatchPageProps): ReactElement {
   const { t } = useTranslation();
+  const pickExercise = usePickOnce(onClose, onPick);
   const [filter, setFilter] = useState<ExerciseFilter>({ query: '' });
 
   function arrangeSections(catalogSection: ExerciseSection): ExerciseSection[] {
@@ -27,11 +29,6 @@ export function MatchPage({ name, onClose, onPick }: MatchPageProps): ReactEleme
       { title: t('csvImport.similarNames'), exercises: similarExercises },
       { ...catalogSection, title: t('library.moreExercises'), exercises: otherExercises },
     ];
-  }
-
-  function pickExercise(exercise: Exercise): void {
-    onClose();
-    onPick(exercise);
   }
 
   return (
