@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { enterText, pressButton, readStores, selectOption, user } from '@test/support/renderApp';
+import { enterText, pressButton, readStores, selectOption } from '@test/support/renderApp';
 import { chooseMenuAction, enterWeight, openRunner, readSetValues } from '@test/support/runner';
 
 async function chooseActionAt100Kg(action: string) {

@@ -12,7 +12,6 @@ import {
   renderTab,
   restartApp,
   selectOption,
-  user,
 } from '@test/support/renderApp';
 
 const addWorkout = ({ stores }) =>
