@@ -75,7 +75,11 @@ function collectNotices(): LicenceNotice[] {
     .sort((first, second) => first.name.localeCompare(second.name, 'en'));
   const notices = new Map<string, LicenceNotice>();
   for (const { name, license = '', text } of packages) {
-    const notice = notices.get(text) ?? { packageNames: [], licence: license, text };
+    const notice = notices.get(text) ?? {
+      packageNames: [],
+      licence: license,
+      paragraphs: text.split('\n\n'),
+    };
     notices.set(text, { ...notice, packageNames: [...new Set(notice.packageNames).add(name)] });
   }
   return [...notices.values()];

@@ -15,7 +15,12 @@ import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme/tokens';
 
-export type LicenceNotice = { packageNames: string[]; licence: string; text: string };
+export type LicenceNotice = {
+  packageNames: string[];
+  licence: string;
+  /** Most licences share paragraphs, and Hermes stores each distinct string once. */
+  paragraphs: string[];
+};
 
 type LicenceRowProps = { notice: LicenceNotice; isExpanded: boolean; onToggle: () => void };
 
@@ -41,7 +46,7 @@ function LicenceRow({ notice, isExpanded, onToggle }: LicenceRowProps): ReactEle
         <Stack style={styles.details}>
           {hasOthers && <Text variant="captionStrong">{otherNames.join(', ')}</Text>}
           <Text variant="caption" color="textSecondary">
-            {notice.text}
+            {notice.paragraphs.join('\n\n')}
           </Text>
         </Stack>
       )}
