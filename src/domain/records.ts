@@ -120,17 +120,26 @@ export function findBestValues(sets: readonly SetEntry[], measurement: Measureme
   return Object.fromEntries(bestSets.map(([kind, { value }]) => [kind, value]));
 }
 
+/** Returns all that `events` decide about later performances: the values to exceed. */
+export function getRecordState(events: readonly RecordEvent[]): {
+  values: RecordValues;
+  assistanceKg: number | undefined;
+} {
+  const values: RecordValues = {};
+  for (const kind of RECORD_KINDS) {
+    values[kind] = events.findLast(event => event.kind === kind)?.value;
+  }
+  return { values, assistanceKg: events.at(-1)?.assistanceKg };
+}
+
 /** Returns the record events in `performances`, which follow `earlierEvents` in time order. */
 export function findRecordEvents(
   performances: readonly Performance[],
   earlierEvents: readonly RecordEvent[],
 ): RecordEvent[] {
-  const recordValues: RecordValues = {};
-  for (const event of earlierEvents) {
-    recordValues[event.kind] = event.value;
-  }
+  const { values: recordValues, assistanceKg: earlierAssistanceKg } = getRecordState(earlierEvents);
   const events: RecordEvent[] = [];
-  let recordAssistanceKg = earlierEvents.at(-1)?.assistanceKg;
+  let recordAssistanceKg = earlierAssistanceKg;
   for (const { workoutId, localDate, startedAt, bestValues, assistanceKg } of performances) {
     if (usesMoreAssistance(assistanceKg, recordAssistanceKg)) {
       continue;

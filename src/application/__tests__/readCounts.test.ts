@@ -30,3 +30,18 @@ describe.each([100, 1000])('with %i workouts', workoutCount => {
     expect(countWorkoutReads(workoutCount, sources => readLogPages(sources, 1))).toBe(30);
   });
 });
+
+it('deleting a first workout reads no year between its own and the last', () => {
+  const { services, stores } = openTestApplication();
+  const workouts = [1500, 1499, 1100, 700, 1].map((daysAgo, index) =>
+    createEarlierWorkout(daysAgo, { 'barbell-bench-press': [{ weightKg: 60 + 10 * index }] }),
+  );
+  stores.history.getValue().saveWorkouts(workouts);
+  const history = openApplication(services).stores.history.getValue();
+  const getString = jest.spyOn(services.keyValueStore, 'getString');
+
+  history.removeWorkouts([workouts[0].id]);
+
+  const keys = getString.mock.calls.flat().filter(key => key.startsWith('index/performances/'));
+  expect([...new Set(keys.map(key => key.slice(-4)))]).toEqual(['2022', '2027']);
+});

@@ -63,11 +63,10 @@ function updateExerciseEntries(
   years.sort();
 
   const start = findEarliestReference(change);
-  const laterPerformances = years
-    .filter(year => year >= getYearKey(start.localDate))
-    .flatMap(readYear)
-    .filter(performance => compareChronologically(performance, start) >= 0);
-  const records = updateRecordIndex(database, exercise, start, laterPerformances);
+  const lastChangedYear = [...yearChanges.keys()].reduce((last, year) =>
+    year > last ? year : last,
+  );
+  const records = updateRecordIndex(database, exercise, { start, lastChangedYear, years });
 
   const lastPerformance = years.slice(-1).flatMap(readYear).at(-1);
   if (!lastPerformance) {

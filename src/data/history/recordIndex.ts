@@ -1,11 +1,12 @@
 import { readList, writeList, type Database } from '@/data/database';
+import { getYearKey } from '@/domain/calendar';
 import { compareKeys, groupBy } from '@/domain/collections';
 import type { Exercise } from '@/domain/exercise';
 import {
   findBestSets,
   findRecordEvents,
+  getRecordState,
   RECORD_KINDS,
-  type Performance,
   type PersonalRecord,
   type RecordEvent,
 } from '@/domain/records';
@@ -21,6 +22,16 @@ import {
   getWorkoutRecord,
   type RecordMarker,
 } from './historyRecords';
+import { readPerformances } from './performanceRows';
+
+/** The part of an exercise's history that a change can affect. */
+type RecordScope = {
+  /** The earliest workout that changed. */
+  start: WorkoutReference;
+  lastChangedYear: string;
+  /** The years that have performances after the change, ascending. */
+  years: readonly string[];
+};
 
 /** Completes `marker` with the set of `workout` that holds the record. */
 export function resolveRecord(
@@ -68,23 +79,48 @@ function updateRecordMarkers(
   }
 }
 
-/**
- * Recomputes the records of `exercise` from `start` on, given its performances from `start` on.
- * Returns its current records.
- */
+/** Returns the events of `exerciseId` after a change within `scope`, reading as few years as it can. */
+function recomputeEvents(
+  database: Database,
+  exerciseId: string,
+  storedEvents: readonly RecordEvent[],
+  { start, lastChangedYear, years }: RecordScope,
+): RecordEvent[] {
+  const events = storedEvents.filter(event => compareChronologically(event, start) < 0);
+  for (const year of years.filter(candidate => candidate >= getYearKey(start.localDate))) {
+    const performances = readPerformances(database, exerciseId, year).filter(
+      performance => compareChronologically(performance, start) >= 0,
+    );
+    events.push(...findRecordEvents(performances, events));
+
+    // When a year after the change ends on the records that it had before, later events stay valid.
+    const eventsUntilYear = storedEvents.filter(event => getYearKey(event.localDate) <= year);
+    const hasSameRecords =
+      JSON.stringify(getRecordState(events)) === JSON.stringify(getRecordState(eventsUntilYear));
+    if (year >= lastChangedYear && hasSameRecords) {
+      return [...events, ...storedEvents.slice(eventsUntilYear.length)];
+    }
+  }
+  return events;
+}
+
+/** Recomputes the records of `exercise` from its stored performances. Returns the current ones. */
 export function updateRecordIndex(
   database: Database,
   exercise: Exercise,
-  start: WorkoutReference,
-  performances: readonly Performance[],
+  scope: RecordScope,
 ): PersonalRecord[] {
   const eventsRecord = getRecordEventsRecord(exercise.id);
   const storedEvents = readList(database, eventsRecord);
-  const earlierEvents = storedEvents.filter(event => compareChronologically(event, start) < 0);
-  const laterEvents = findRecordEvents(performances, earlierEvents);
-  const events = [...earlierEvents, ...laterEvents];
+  const events = recomputeEvents(database, exercise.id, storedEvents, scope);
+  const isAffected = (event: RecordEvent) => compareChronologically(event, scope.start) >= 0;
   writeList(database, eventsRecord, events);
-  updateRecordMarkers(database, exercise.id, storedEvents.slice(earlierEvents.length), laterEvents);
+  updateRecordMarkers(
+    database,
+    exercise.id,
+    storedEvents.filter(isAffected),
+    events.filter(isAffected),
+  );
 
   return RECORD_KINDS.flatMap(kind => {
     const event = events.findLast(candidate => candidate.kind === kind);
