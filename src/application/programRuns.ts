@@ -1,15 +1,15 @@
 import { getProgramTemplate } from '@/content/programs/programTemplates';
-import type { WorkoutQueries } from '@/data/history/workoutQueries';
-import type { LocalDate } from '@/domain/calendar';
 import { upsertById } from '@/domain/collections';
 import {
   abandonActiveRun,
   advanceRun,
   findActiveRun,
+  getRunPosition,
   isCurrentDayWorkout,
+  markDayDone,
   type ProgramRun,
 } from '@/domain/programRun';
-import type { FinishedWorkout, ProgramPosition, Workout } from '@/domain/workout';
+import type { FinishedWorkout, Workout } from '@/domain/workout';
 import { getToday } from '@/services/clock';
 import type { Stores } from '@/stores/stores';
 import type { Application } from './application';
@@ -30,6 +30,7 @@ export function startProgram(
     currentWeek: 1,
     currentDay: 1,
     status: 'active',
+    skippedPositions: [],
   };
   application.stores.programRuns.updateValue(runs => [
     ...abandonActiveRun(runs, getToday(application.services.clock)),
@@ -47,10 +48,11 @@ export function leaveProgram(application: Application): void {
 /** Returns a function that undoes the skip, unless a run has changed since. */
 export function skipProgramDay(application: Application, run: ProgramRun): () => void {
   const { stores } = application;
-  saveRun(
-    stores,
-    advanceRun(run, getProgramTemplate(run.templateId), getToday(application.services.clock)),
-  );
+  const today = getToday(application.services.clock);
+  saveRun(stores, {
+    ...advanceRun(run, getProgramTemplate(run.templateId), today),
+    skippedPositions: [...run.skippedPositions, getRunPosition(run)],
+  });
   const runsAfterSkip = stores.programRuns.getValue();
   return () => {
     if (stores.programRuns.getValue() === runsAfterSkip) {
@@ -59,24 +61,18 @@ export function skipProgramDay(application: Application, run: ProgramRun): () =>
   };
 }
 
-/** Does nothing unless `workout` is the current day of the active run, so a repeat never advances. */
+/** Advances the active run past its current day. A repeat of an earlier day only marks it done. */
 export function advanceRunOfWorkout(stores: Stores, workout: FinishedWorkout): void {
   const run = findActiveRun(stores.programRuns.getValue());
-  if (run && isCurrentDayWorkout(run, workout)) {
-    saveRun(stores, advanceRun(run, getProgramTemplate(run.templateId), workout.localDate));
+  if (run?.id !== workout.programRunId || !workout.programPosition) {
+    return;
   }
-}
-
-/** Returns the days of `run` that have a workout, reading from its start date to `today`. */
-export function listLoggedPositions(
-  history: WorkoutQueries,
-  run: ProgramRun,
-  today: LocalDate,
-): ProgramPosition[] {
-  return history
-    .listWorkoutsInRange({ first: run.startDate, last: today })
-    .filter(workout => workout.programRunId === run.id)
-    .flatMap(workout => workout.programPosition ?? []);
+  saveRun(
+    stores,
+    isCurrentDayWorkout(run, workout)
+      ? advanceRun(run, getProgramTemplate(run.templateId), workout.localDate)
+      : markDayDone(run, workout.programPosition),
+  );
 }
 
 /** True for a workout in a deload week of a program, which proposes no progression. */

@@ -19,6 +19,8 @@ export type ProgramRun = {
   currentDay: number;
   status: 'active' | 'completed' | 'abandoned';
   exerciseSwaps: ExerciseSwaps;
+  /** The days that the user skipped and has not made up. */
+  skippedPositions: readonly ProgramPosition[];
 };
 
 const RECENT_COMPLETION_DAYS = 7;
@@ -37,18 +39,24 @@ function comparePositions(first: ProgramPosition, second: ProgramPosition): numb
 
 export type DayStatus = 'done' | 'skipped' | 'current' | 'future';
 
-/** A day before the current day of `run` is skipped unless it is one of `loggedPositions`. */
-export function getDayStatus(
-  run: ProgramRun,
-  position: ProgramPosition,
-  loggedPositions: readonly ProgramPosition[],
-): DayStatus {
+/** With no run, every day is in the future. */
+export function getDayStatus(run: ProgramRun | undefined, position: ProgramPosition): DayStatus {
+  if (!run) {
+    return 'future';
+  }
   const order = comparePositions(position, getRunPosition(run));
   if (order >= 0) {
     return order === 0 ? 'current' : 'future';
   }
-  const isLogged = loggedPositions.some(logged => comparePositions(logged, position) === 0);
-  return isLogged ? 'done' : 'skipped';
+  const isSkipped = run.skippedPositions.some(skipped => comparePositions(skipped, position) === 0);
+  return isSkipped ? 'skipped' : 'done';
+}
+
+export function markDayDone(run: ProgramRun, position: ProgramPosition): ProgramRun {
+  const skippedPositions = run.skippedPositions.filter(
+    skipped => comparePositions(skipped, position) !== 0,
+  );
+  return { ...run, skippedPositions };
 }
 
 export function isCurrentDayWorkout(run: ProgramRun, workout: Workout): boolean {

@@ -49,6 +49,7 @@ const USES = {
         currentWeek: 1,
         currentDay: 1,
         status: 'active',
+        skippedPositions: [],
         exerciseSwaps: { 'push-up': 'custom' },
       },
     ]),

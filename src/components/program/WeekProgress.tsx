@@ -3,8 +3,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ProgramWeek } from '@/domain/program';
-import type { ProgramRun } from '@/domain/programRun';
-import { useProgramDayStatus } from '@/hooks/useProgramDayStatus';
+import { getDayStatus, type ProgramRun } from '@/domain/programRun';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout/Row';
 import { Stack } from '@/ui/layout/Stack';
@@ -29,11 +28,10 @@ const DAY_STYLES = {
 
 /** One labelled segment for each day of the current `week` of `run`, for an inverse card. */
 export function WeekProgress({ run, week }: WeekProgressProps): ReactElement {
-  const getStatus = useProgramDayStatus(run);
   return (
     <Row aria-hidden gap="xs" align="flex-start">
       {week.days.map((day, index) => {
-        const status = getStatus({ week: run.currentWeek, day: index + 1 });
+        const status = getDayStatus(run, { week: run.currentWeek, day: index + 1 });
         const { barColor, textColor, icon } = DAY_STYLES[status];
         return (
           <Stack key={index} gap="xs" flex={1}>

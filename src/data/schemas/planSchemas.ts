@@ -8,7 +8,13 @@ import { MUSCLE_IDS } from '@/domain/muscle';
 import type { ProgramRun } from '@/domain/programRun';
 import type { BuilderInputs } from '@/domain/session-builder/builderInputs';
 import type { Routine } from '@/domain/workoutPlan';
-import { createNumberSchema, idSchema, localDateSchema, repRangeSchema } from './primitives';
+import {
+  createNumberSchema,
+  idSchema,
+  localDateSchema,
+  programPositionSchema,
+  repRangeSchema,
+} from './primitives';
 
 const plannedExerciseSchema = z.object({
   exerciseId: idSchema,
@@ -44,6 +50,7 @@ export const programRunSchema: z.ZodType<ProgramRun> = z
     currentDay: z.int().min(1),
     status: z.enum(['active', 'completed', 'abandoned']),
     exerciseSwaps: z.record(idSchema, idSchema),
+    skippedPositions: z.array(programPositionSchema),
   })
   .refine(
     isAtProgramDay,

@@ -15,5 +15,7 @@ export function createNumberSchema(rule: NumberRule): z.ZodNumber {
   return (rule.decimalCount === 0 ? z.int() : z.number()).min(rule.min).max(rule.max);
 }
 
+export const programPositionSchema = z.object({ week: z.int().min(1), day: z.int().min(1) });
+
 const repsSchema = createNumberSchema(LIMITS.reps);
 export const repRangeSchema = z.object({ min: repsSchema, max: repsSchema });

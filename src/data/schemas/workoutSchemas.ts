@@ -11,6 +11,7 @@ import {
   createNumberSchema,
   idSchema,
   localDateSchema,
+  programPositionSchema,
   repRangeSchema,
   timestampSchema,
 } from './primitives';
@@ -46,7 +47,7 @@ const workoutShape = {
   startedAt: timestampSchema,
   localDate: localDateSchema,
   programRunId: idSchema.nullable(),
-  programPosition: z.object({ week: z.int().min(1), day: z.int().min(1) }).nullable(),
+  programPosition: programPositionSchema.nullable(),
   exercises: z.array(workoutExerciseSchema),
 };
 

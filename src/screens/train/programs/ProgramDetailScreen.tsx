@@ -7,10 +7,9 @@ import { useSave } from '@/components/useSave';
 import { getProgramTemplate } from '@/content/programs/programTemplates';
 import { listCautionedExercises } from '@/domain/cautions';
 import { getProgramWeek, type ExerciseSwaps } from '@/domain/program';
-import { getRunPosition } from '@/domain/programRun';
+import { getDayStatus, getRunPosition } from '@/domain/programRun';
 import { applyExerciseSwaps } from '@/domain/programSwaps';
 import { useApplication } from '@/hooks/useApplication';
-import { useProgramDayStatus } from '@/hooks/useProgramDayStatus';
 import { useStoreValue } from '@/hooks/useStoreValue';
 import { useTodayProgramDay } from '@/hooks/useTodayProgramDay';
 import type { ScreenProps } from '@/navigation/routes';
@@ -36,7 +35,6 @@ export function ProgramDetailScreen({ route }: ScreenProps<'ProgramDetail'>): Re
   const todayProgramDay = useTodayProgramDay();
   const programDay = todayProgramDay?.run.templateId === templateId ? todayProgramDay : undefined;
   const run = programDay?.run;
-  const getStatus = useProgramDayStatus(run);
   // Until the user chooses, the week and the expanded day follow the run. Null collapses every day.
   const [chosenWeek, setChosenWeek] = useState<number>();
   const [chosenDay, setChosenDay] = useState<number | null>();
@@ -97,7 +95,7 @@ export function ProgramDetailScreen({ route }: ScreenProps<'ProgramDetail'>): Re
       </Text>
       {week.days.map((day, index) => {
         const position = { week: weekNumber, day: index + 1 };
-        const status = getStatus(position);
+        const status = getDayStatus(run, position);
         const isExpanded = expandedDay === position.day;
         return (
           <ProgramDayCard
