@@ -1,4 +1,4 @@
-import Fuse from 'fuse.js';
+import Fuse from 'fuse.js/basic';
 
 import { EXERCISE_PRIORITIES, listPrimaryMuscleIds, type Exercise } from './exercise';
 import { createExerciseNameMatcher, tokenizeExerciseName } from './exerciseName';
