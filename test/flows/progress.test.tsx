@@ -93,7 +93,7 @@ describe('exercise chart', () => {
   it('offers all time when the chosen range is empty', async () => {
     await openProgress(createBenchWorkout(400, 100));
     await pressButton('Time range, All time');
-    await chooseOption('1 month');
+    await selectOption('1 month');
 
     await pressButton('Show all time');
 
