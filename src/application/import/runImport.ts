@@ -28,7 +28,9 @@ export type ImportReport = {
   adjustments: readonly RowAdjustment[];
 };
 
-const WORKOUTS_PER_TRANSACTION = 150;
+const MIN_WORKOUTS_PER_TRANSACTION = 150;
+/** Each commit rewrites the list of keys that await the snapshot, which grows with the import. */
+const MAX_TRANSACTION_COUNT = 20;
 
 function resolveExercises(
   { services }: Application,
@@ -87,7 +89,11 @@ export async function runImport(
       );
       stores.customExercises.updateValue(exercises => [...exercises, ...customExercises]);
     });
-    await processInSlices(workouts, WORKOUTS_PER_TRANSACTION, (slice, processedCount) => {
+    const sliceLength = Math.max(
+      MIN_WORKOUTS_PER_TRANSACTION,
+      Math.ceil(workouts.length / MAX_TRANSACTION_COUNT),
+    );
+    await processInSlices(workouts, sliceLength, (slice, processedCount) => {
       stores.history
         .getValue()
         .saveWorkouts(slice.map(workout => convertWorkout(workout, context)));
