@@ -1,5 +1,6 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 import typescriptEslint from 'typescript-eslint';
 
 const testFiles = ['test/**', '**/__tests__/**'];
@@ -104,6 +105,12 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    // tsc checks the source alone, so nothing else finds an undefined name in a test.
+    files: testFiles,
+    languageOptions: { globals: { ...globals.jest, ...globals.node, ...globals.browser } },
+    rules: { 'no-undef': 'error' },
   },
   {
     // Catalog files are lists of data, and module augmentation needs interfaces.

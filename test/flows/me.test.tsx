@@ -242,7 +242,7 @@ describe('analytics', () => {
 });
 
 it('shows the full licence of the typeface', async () => {
-  await openMe();
+  await renderTab('Me');
   await pressButton('Privacy and licences');
   await pressButton(/^Licence texts/);
 
