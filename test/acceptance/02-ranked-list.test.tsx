@@ -30,7 +30,7 @@ it('lists them by descending score', async () => {
   const rows = await openChestIsolationRows();
 
   const scores = rows.map(row => row.getByLabelText(/^Score /).props.children);
-  expect(scores).toEqual([90, 90, 85, 85, 85, 80, 20, 20, 20, 15]);
+  expect(scores).toEqual([90, 90, 85, 85, 85, 80, 25, 20, 20, 20, 20, 15]);
 });
 
 it('offers every exercise again when a filter matches none', async () => {
