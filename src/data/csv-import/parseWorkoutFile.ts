@@ -64,7 +64,8 @@ export async function parseWorkoutFile(text: string): Promise<WorkoutFile> {
     if (reader.readCell('exercise') === '') {
       reader.reportProblem('exercise', 'exercise');
     }
-    const set = isAnnotationRow(reader) ? undefined : readSetRow(reader, columns.weightUnit);
+    const isAnnotation = columns.sourceApp === 'Strong' && isAnnotationRow(reader);
+    const set = isAnnotation ? undefined : readSetRow(reader, columns.weightUnit);
     if (startedAt === undefined || reader.problems.length > 0) {
       skippedRows.push(...reader.problems.slice(0, 1));
       return;

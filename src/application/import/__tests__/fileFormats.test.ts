@@ -97,6 +97,14 @@ it.each([
   expect(await inspectCsv(text)).toMatchObject({ matchedSetCount: 1, totalVolumeKg: 500 });
 });
 
+it('keeps a timed Hevy set whose set type is unknown', async () => {
+  const header = 'start_time,exercise_title,set_type,weight_kg,reps,duration_seconds';
+
+  const preview = await previewCsv(`${header}\n2026-02-03 18:05,Plank,isometric,,,60`);
+
+  expect(preview.setCount).toBe(1);
+});
+
 it('numbers lines correctly in a file of many slices with multi-line notes', async () => {
   const text = `${createDailyCsv(12_000)}\n2026-01-01 18:00:00,"Two\nlines",Plank,1,0,1\nbad,Push,Plank,1,0,1`;
 
