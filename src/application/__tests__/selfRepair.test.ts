@@ -78,6 +78,17 @@ describe('an emptied store', () => {
     expect(listWorkoutIds(openTestApplication(services))).toEqual(['new']);
   });
 
+  it('does not get back any of many workouts that were deleted together', () => {
+    const { application, services, history, entries } = openFilledApplication();
+    const workouts = Array.from({ length: 60 }, (_, index) => createWorkout(`bulk-${index}`, 5));
+    history.saveWorkouts(workouts);
+    completeSnapshot(application);
+    history.removeWorkouts(workouts.map(workout => workout.id));
+    entries.clear();
+
+    expect(listWorkoutIds(openTestApplication(services))).toEqual(['new', 'old']);
+  });
+
   it('gets back a change whose snapshot update waited for the next launch', () => {
     const { services, history, entries } = openFilledApplication();
     history.saveWorkouts([createWorkout('newest', 1)]);

@@ -67,8 +67,9 @@ export function addSnapshots(store: TextStore, files: SnapshotFiles): SnapshotSt
       commitWithState(store, readState(), changes);
       changes.forEach((_text, key) => copiedKeys.delete(key));
       // A deletion does not wait for the next update: a repair before it would restore the workout.
-      if (removesWorkout(changes)) {
-        updateSnapshot();
+      let isUpdateRequired = removesWorkout(changes);
+      while (isUpdateRequired) {
+        isUpdateRequired = updateSnapshot();
       }
     },
     clear() {
